@@ -1,0 +1,25 @@
+// Artwork keeps its colours in both colour schemes, so these are not theme tokens.
+export const INK = "#2A1846";
+export const WHITE = "#FFFFFF";
+export const HIGHLIGHT = "#FFFFFF80";
+export const SHADOW = "#1B134024";
+export const VIOLET = "#7C4DF0";
+export const DARK_VIOLET = "#5428CF";
+export const LIGHT_VIOLET = "#BDA6FF";
+export const BLUE = "#4C97F7";
+export const DARK_BLUE = "#2568D4";
+export const LIGHT_BLUE = "#A9D7FF";
+export const GREEN = "#3CC17E";
+export const DARK_GREEN = "#18935F";
+export const YELLOW = "#FFD15C";
+export const GOLD = "#F7A81B";
+export const ORANGE = "#FB8A3C";
+export const RED = "#F4525F";
+export const DARK_RED = "#CF3550";
+export const PINK = "#FF9BBD";
+export const DARK_PINK = "#F0609A";
+export const BROWN = "#C5834E";
+export const DARK_BROWN = "#8E5430";
+export const CREAM = "#FFE9CC";
+export const STEEL = "#8E9BBF";
+export const LIGHT_STEEL = "#D5DBEE";
