@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet, Text, useWindowDimensions, type LayoutChangeEvent } from "react-native";
+import { estimateAmountWidth } from "../../theme/estimateAmountWidth";
+import { getMaxFontScale, TYPOGRAPHY } from "../../theme/typography";
+import { useTheme } from "../../theme/useTheme";
+import { AppText, type AppTextProps } from "./AppText";
+
+interface AmountTextProps extends Pick<AppTextProps, "variant" | "color" | "align" | "style"> {
+  /** The formatted amount. */
+  children: string;
+  /** The characters to draw in the placeholder colour. */
+  placeholderRange?: readonly [startIndex: number, endIndex: number];
+}
+
+/** One line that requests its full width and lowers its font size when the layout grants less. */
+export function AmountText({
+  children: text,
+  variant = "subheading",
+  color,
+  align,
+  style,
+  placeholderRange,
+}: AmountTextProps): ReactElement {
+  const { colors } = useTheme();
+  const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale(variant));
+  const [availableWidth, setAvailableWidth] = useState(Infinity);
+  const fullFontSize = TYPOGRAPHY[variant].fontSize * fontScale;
+  const fullWidth = estimateAmountWidth(text, fullFontSize);
+  const fittedStyle = {
+    width: fullWidth,
+    fontSize: fullFontSize * Math.min(availableWidth / fullWidth, 1),
+    lineHeight: TYPOGRAPHY[variant].lineHeight * fontScale,
+  };
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A hidden screen reports a width of 0.
+    if (layout.width > 0) setAvailableWidth(Math.ceil(layout.width) < fullWidth ? layout.width : Infinity);
+  }
+
+  return (
+    <AppText
+      variant={variant}
+      color={color}
+      align={align}
+      numberOfLines={1}
+      allowFontScaling={false}
+      onLayout={handleLayout}
+      style={[styles.amount, align === "center" && styles.centered, fittedStyle, style]}
+    >
+      {placeholderRange ? (
+        <>
+          {text.slice(0, placeholderRange[0])}
+          <Text style={{ color: colors.placeholder }}>{text.slice(...placeholderRange)}</Text>
+          {text.slice(placeholderRange[1])}
+        </>
+      ) : (
+        text
+      )}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { maxWidth: "100%", flexShrink: 1 },
+  centered: { alignSelf: "center" },
+});

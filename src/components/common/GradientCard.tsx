@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import type { ChildColor } from "../../domain/child";
+import { getGlowShadow } from "../../theme/colors";
+import { RADII, SPACING } from "../../theme/layout";
+import { useTheme } from "../../theme/useTheme";
+import { GradientFill } from "./GradientFill";
+import { RadialWash } from "./RadialWash";
+import { Surface, type SurfaceProps } from "./Surface";
+
+const GLOW_ELLIPSE = { cx: 82, cy: 60, rx: 42, ry: 90 };
+
+interface GradientCardProps extends SurfaceProps {
+  /** The brand gradient when absent. */
+  childColor?: ChildColor;
+}
+
+export function GradientCard({
+  childColor,
+  children,
+  style,
+  ...surfaceProps
+}: GradientCardProps): ReactElement {
+  const { colors, childColors, gradients } = useTheme();
+  const gradient = childColor ? childColors[childColor].gradient : gradients.brand;
+  const fillStyle = { backgroundColor: gradient[0], boxShadow: getGlowShadow(gradient) };
+  return (
+    <Surface style={[styles.card, fillStyle, style]} {...surfaceProps}>
+      <View style={styles.background}>
+        <GradientFill gradient={gradient} />
+        <RadialWash color={colors.onGradient} opacity={0.18} ellipse={GLOW_ELLIPSE} />
+      </View>
+      {children}
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs, padding: SPACING.gutter, borderRadius: RADII.card },
+  background: { position: "absolute", inset: 0, borderRadius: RADII.card, overflow: "hidden" },
+});

@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import type { ChildColor } from "../../domain/child";
+import type { Gradient } from "../../theme/colors";
+import { RADII } from "../../theme/layout";
+import { useTheme } from "../../theme/useTheme";
+import { GradientFill } from "./GradientFill";
+
+const BAR_HEIGHT = 8;
+
+interface ProgressBarProps {
+  /** Clamped to the range 0 to 1. */
+  ratio: number;
+  accessibilityLabel: string;
+  childColor?: ChildColor;
+  isOnGradient?: boolean;
+}
+
+export function ProgressBar({
+  ratio,
+  accessibilityLabel,
+  childColor = "violet",
+  isOnGradient,
+}: ProgressBarProps): ReactElement {
+  const { colors, gradients, childColors, isDark } = useTheme();
+  const isComplete = ratio >= 1;
+  const percent = isComplete ? 100 : Math.min(Math.round(Math.max(ratio, 0) * 100), 99);
+
+  function getFillGradient(): Gradient {
+    if (isOnGradient) return gradients.gold;
+    if (isComplete) return gradients.mint;
+    const { gradient, accent } = childColors[childColor];
+    return isDark ? [gradient[1], accent] : gradient;
+  }
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={accessibilityLabel}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.track, { backgroundColor: isOnGradient ? colors.insetOnGradient : colors.inset }]}
+    >
+      {ratio > 0 && (
+        <View style={[styles.fill, { width: `${percent}%` }]}>
+          <GradientFill gradient={getFillGradient()} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { alignSelf: "stretch", height: BAR_HEIGHT, borderRadius: RADII.pill },
+  fill: { minWidth: BAR_HEIGHT, height: BAR_HEIGHT, borderRadius: RADII.pill, overflow: "hidden" },
+});

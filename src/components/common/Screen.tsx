@@ -1,0 +1,81 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useContext, type ReactElement, type ReactNode, type Ref } from "react";
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { COLUMN_STYLE, SPACING, TAB_BAR_OVERLAP } from "../../theme/layout";
+import { ScreenBackground } from "./ScreenBackground";
+
+interface ScreenProps {
+  children: ReactNode;
+  /** Fixed above the body. */
+  header?: ReactNode;
+  /** Pinned below the body and above the keyboard. */
+  footer?: ReactNode;
+  /** False gives an unpadded body for a list, which takes `LIST_CONTENT_STYLE`. */
+  isScrollable?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+  scrollRef?: Ref<ScrollView>;
+}
+
+export function Screen({
+  children,
+  header,
+  footer,
+  isScrollable = true,
+  contentStyle,
+  scrollRef,
+}: ScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isInsideTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const safeAreaStyle = {
+    marginTop: Math.max(insets.top, SPACING.sm),
+    marginBottom: isInsideTabs ? 0 : insets.bottom,
+    marginLeft: insets.left,
+    marginRight: insets.right,
+  };
+  const bottomStyle = { paddingBottom: SPACING.md + (isInsideTabs ? TAB_BAR_OVERLAP : 0) };
+
+  return (
+    <View style={styles.fill}>
+      <ScreenBackground />
+      {/* Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad. */}
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, safeAreaStyle]}>
+        {header ? <View style={styles.header}>{header}</View> : null}
+        {isScrollable ? (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, !footer && bottomStyle, contentStyle]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, COLUMN_STYLE, contentStyle]}>{children}</View>
+        )}
+        {footer ? <View style={[styles.footer, bottomStyle]}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const PADDED_COLUMN_STYLE = { ...COLUMN_STYLE, paddingHorizontal: SPACING.gutter };
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: { ...PADDED_COLUMN_STYLE, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  content: {
+    ...PADDED_COLUMN_STYLE,
+    flexGrow: 1,
+    gap: SPACING.md,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
+  footer: { ...PADDED_COLUMN_STYLE, gap: SPACING.sm, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,56 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { RADII, SPACING } from "../../theme/layout";
+import { useTheme } from "../../theme/useTheme";
+import { AppText } from "./AppText";
+import { Touchable } from "./Touchable";
+
+interface SegmentedControlProps<Value> {
+  accessibilityLabel: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function SegmentedControl<Value>({
+  accessibilityLabel,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const { colors, shadows } = useTheme();
+  const selectedStyle = { backgroundColor: colors.raised, boxShadow: shadows.card };
+  return (
+    <View
+      role="radiogroup"
+      aria-label={accessibilityLabel}
+      style={[styles.track, { backgroundColor: colors.inset }]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
+            <View style={[styles.thumb, isSelected && selectedStyle]}>
+              <AppText variant="captionStrong" color={isSelected ? "violet" : "muted"} align="center">
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: "row", flexWrap: "wrap", borderRadius: RADII.control },
+  segment: { flexGrow: 1, maxWidth: "100%", padding: SPACING.xs },
+  thumb: { flexGrow: 1, justifyContent: "center", padding: SPACING.xs, borderRadius: RADII.tile },
+});

@@ -1,0 +1,56 @@
+import type { ReactElement } from "react";
+import { Platform, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { ToastTone } from "../../hooks/useToast";
+import { MAX_COLUMN_WIDTH, RADII, SPACING } from "../../theme/layout";
+import { useTheme } from "../../theme/useTheme";
+import { AppText } from "./AppText";
+import type { IconName } from "./Icon";
+import { IconTile } from "./IconTile";
+
+export interface Toast {
+  id: number;
+  message: string;
+  tone: ToastTone;
+}
+
+const ICON_BY_TONE: Record<ToastTone, IconName> = {
+  mint: "checkmark-circle",
+  error: "alert-circle",
+  violet: "information-circle",
+};
+
+export function ToastCard({ toast }: { toast: Toast }): ReactElement {
+  const { colors, shadows } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const placementStyle = {
+    // gluestack wraps each toast in React Native's SafeAreaView, which applies insets on iOS only.
+    marginTop: SPACING.sm + (Platform.OS === "ios" ? 0 : insets.top),
+    maxWidth: Math.min(width, MAX_COLUMN_WIDTH) - 2 * SPACING.gutter,
+  };
+  return (
+    <View
+      accessible
+      role="status"
+      style={[styles.card, placementStyle, { backgroundColor: colors.raised, boxShadow: shadows.floating }]}
+    >
+      <IconTile icon={ICON_BY_TONE[toast.tone]} tone={toast.tone} size={36} />
+      <AppText variant="label" style={styles.message}>
+        {toast.message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    padding: SPACING.sm,
+    paddingRight: SPACING.gutter,
+    borderRadius: RADII.control,
+  },
+  message: { flexShrink: 1 },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { toMinorUnits } from "../../domain/money";
+import { useFormatter } from "../../hooks/useFormatter";
+import { SPACING } from "../../theme/layout";
+import { Button } from "../common/Button";
+
+const PRESET_UNITS = [1, 2, 5, 10];
+const ZERO_DECIMAL_PRESET_UNITS = [100, 200, 500, 1000];
+
+export function AmountPresets({ onSelect }: { onSelect(amountMinor: number): void }): ReactElement {
+  const { currency, formatShortMoney } = useFormatter();
+  const presetUnits = currency.fractionDigits === 0 ? ZERO_DECIMAL_PRESET_UNITS : PRESET_UNITS;
+  const amountsMinor = presetUnits.map((units) => toMinorUnits(units, currency.fractionDigits));
+  return (
+    <View style={styles.row}>
+      {amountsMinor.map((amountMinor) => (
+        <Button
+          key={amountMinor}
+          label={formatShortMoney(amountMinor)}
+          variant="tonal"
+          size="small"
+          onPress={() => onSelect(amountMinor)}
+          style={styles.preset}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: SPACING.sm },
+  preset: { minWidth: 62, paddingHorizontal: SPACING.sm },
+});

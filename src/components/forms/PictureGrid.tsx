@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View, type ViewStyle } from "react-native";
+import { RADII, SPACING } from "../../theme/layout";
+import { useTheme } from "../../theme/useTheme";
+import { Icon } from "../common/Icon";
+import { Touchable } from "../common/Touchable";
+import { Field, type FieldProps } from "./Field";
+
+interface PictureGridProps<Value> extends FieldProps {
+  options: readonly { value: Value; label: string; picture: ReactNode }[];
+  value: Value | null;
+  onSelect(value: NoInfer<Value>): void;
+  /** The most pictures in one line. Large pictures wrap sooner. */
+  columnCount?: number;
+  /** The outline of the selection ring. */
+  shape?: "circle" | "square";
+}
+
+export function PictureGrid<Value extends string>({
+  options,
+  value,
+  onSelect,
+  columnCount = 6,
+  shape = "circle",
+  ...fieldProps
+}: PictureGridProps<Value>): ReactElement {
+  const { colors, tones, gradients } = useTheme();
+  const cellStyle: ViewStyle = { minWidth: `${Math.floor(1000 / columnCount) / 10}%` };
+  const ringStyle = {
+    borderRadius: shape === "circle" ? RADII.pill : RADII.control,
+    borderColor: tones.violet.foreground,
+  };
+  return (
+    <Field {...fieldProps}>
+      <View role="radiogroup" aria-label={fieldProps.label} style={styles.grid}>
+        {options.map((option) => (
+          <View key={option.value} style={cellStyle}>
+            <Touchable
+              role="radio"
+              aria-label={option.label}
+              aria-checked={option.value === value}
+              onPress={() => onSelect(option.value)}
+              style={styles.option}
+            >
+              {option.picture}
+              {option.value === value && (
+                <View style={[styles.ring, ringStyle]}>
+                  <View
+                    style={[styles.check, { backgroundColor: gradients.brand[1], borderColor: colors.card }]}
+                  >
+                    <Icon name="checkmark" size={12} color="onGradient" />
+                  </View>
+                </View>
+              )}
+            </Touchable>
+          </View>
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: "row", flexWrap: "wrap", rowGap: SPACING.xs },
+  option: { alignSelf: "center", alignItems: "center", justifyContent: "center", padding: SPACING.xs },
+  ring: { position: "absolute", inset: 0, borderWidth: 2 },
+  check: {
+    position: "absolute",
+    right: -4,
+    bottom: -4,
+    width: 20,
+    height: 20,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 2,
+    borderRadius: RADII.pill,
+  },
+});
