@@ -57,7 +57,7 @@ export const DINOSAUR: Shape[] = [
     "#22B5A8",
   ),
   fillPath("M44 100c-2-10-1-20 3-27l11 1c0 9 3 17 6 26z", "#BDF2DF"),
-  fillRoundedPath("M56 62l3 5 3-4.500zM66 62.500l3 4.5 3-5zM76 61l3 4 2-5z", WHITE, 0.7),
+  fillRoundedPath("M56 62l3 5 3-4.5zM66 62.5l3 4.5 3-5zM76 61l3 4 2-5z", WHITE, 0.7),
   strokePath("M49 57c7 6 23 6 36 1.5", "#0B625E", 2.6),
   fillCircle(49, 41, 7, WHITE),
   fillCircle(50.5, 41.5, 4, INK),

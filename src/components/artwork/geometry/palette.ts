@@ -3,6 +3,7 @@ export const INK = "#2A1846";
 export const WHITE = "#FFFFFF";
 export const HIGHLIGHT = "#FFFFFF80";
 export const SHADOW = "#1B134024";
+export const BACKDROP = "#9870FA1F";
 export const VIOLET = "#7C4DF0";
 export const DARK_VIOLET = "#5428CF";
 export const LIGHT_VIOLET = "#BDA6FF";
