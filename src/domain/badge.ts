@@ -25,3 +25,7 @@ export interface BadgeProgress {
   target: number;
   unit: "count" | "days" | "minorUnits";
 }
+
+export function getProgressRatio({ current, target }: BadgeProgress): number {
+  return Math.min(current / target, 1);
+}

@@ -42,10 +42,20 @@ export interface Chore {
   decidedAt: number | null;
 }
 
-const INTERVAL_DAYS = { daily: 1, weekly: 7 };
+const INTERVAL_DAYS = { none: 0, daily: 1, weekly: 7 };
 
 export function isChoreAvailable(chore: Chore, today: LocalDate): boolean {
   return chore.status === "open" && chore.availableDate <= today;
+}
+
+/** A rejected repeating chore already has a successor. */
+export function isChoreReopenable(chore: Chore): boolean {
+  return chore.status === "rejected" && chore.repeat === "none";
+}
+
+/** The latest `availableDate` that an open chore can have under a correct clock. */
+export function getLatestPlausibleDate(repeat: ChoreRepeat, today: LocalDate): LocalDate {
+  return shiftDate(today, INTERVAL_DAYS[repeat]);
 }
 
 /**

@@ -2,6 +2,7 @@ import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { formatISO } from "date-fns/formatISO";
+import { isValid } from "date-fns/isValid";
 import { parseISO } from "date-fns/parseISO";
 
 /** A calendar date as `yyyy-MM-dd`. String order is chronological order. */
@@ -9,6 +10,13 @@ export type LocalDate = string;
 
 /** A calendar month as `yyyy-MM`. */
 export type LocalMonth = string;
+
+/** Later than every stored date. */
+export const MAX_DATE: LocalDate = "9999-12-31";
+
+export function isLocalDate(text: string): boolean {
+  return /^[12]\d{3}-\d{2}-\d{2}$/.test(text) && isValid(toDate(text));
+}
 
 export function toLocalDate(instant: Date | number): LocalDate {
   return formatISO(instant, { representation: "date" });
@@ -42,6 +50,10 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
 
 export function getLaterDate(firstDate: LocalDate, secondDate: LocalDate | null): LocalDate {
   return secondDate !== null && secondDate > firstDate ? secondDate : firstDate;
+}
+
+export function getEarlierDate(firstDate: LocalDate, secondDate: LocalDate): LocalDate {
+  return secondDate < firstDate ? secondDate : firstDate;
 }
 
 export function compareDates(firstDate: LocalDate, secondDate: LocalDate): number {

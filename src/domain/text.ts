@@ -23,14 +23,15 @@ export function getTextLength(text: string): number {
   return Array.from(text.trim()).length;
 }
 
-/** Returns `text` trimmed, or throws when it breaks the rule of `field`. */
+/** Returns `text` as one trimmed line, or throws when it breaks the rule of `field`. */
 export function validateText(field: keyof typeof TEXT_RULES, text: string): string {
   const { maxLength, tooLongCode, emptyCode }: TextRule = TEXT_RULES[field];
-  const length = getTextLength(text);
+  const line = text.replace(/\p{Cc}+/gu, " ").trim();
+  const length = getTextLength(line);
   if (length === 0 && emptyCode) throw new ServiceError(emptyCode, `${field} is empty`);
   if (length > maxLength)
     throw new ServiceError(tooLongCode, `${field} length ${length} exceeds ${maxLength}`);
-  return text.trim();
+  return line;
 }
 
 export function truncateText(text: string, maxLength: number): string {

@@ -1,0 +1,174 @@
+import * as v from "valibot";
+import { MAX_DAY_OF_MONTH } from "../allowanceSchedule";
+import { BADGE_KEYS } from "../badge";
+import { AGE_VIEWS, AVATAR_ICONS, CHILD_COLORS } from "../child";
+import { CHORE_ICONS, CHORE_REPEATS, CHORE_STATUSES } from "../chore";
+import { MAX_RATE_BASIS_POINTS } from "../interest";
+import { isLocalDate, MAX_DATE } from "../localDate";
+import { SPEND_REQUEST_STATUSES } from "../spendRequest";
+import { getTextLength, MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from "../text";
+import { TRANSACTION_CATEGORIES, TRANSACTION_SOURCES } from "../transaction";
+import { WISH_ICONS, WISH_STATUSES } from "../wishItem";
+import { BACKUP_FORMAT, BACKUP_VERSION, type Backup } from "./backup";
+
+function createIntegerSchema(min: number, max: number = Number.MAX_SAFE_INTEGER): v.GenericSchema<number> {
+  return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
+}
+
+function createTextSchema(maxLength: number): v.GenericSchema<string> {
+  return v.pipe(
+    v.string(),
+    v.check((value) => getTextLength(value) <= maxLength),
+  );
+}
+
+// An id becomes part of a secure storage key, which allows few characters.
+const id = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
+const amount = createIntegerSchema(1);
+const timestamp = createIntegerSchema(0, Date.parse(MAX_DATE));
+const date = v.pipe(v.string(), v.check(isLocalDate));
+const text = createTextSchema(MAX_TEXT_LENGTH);
+
+const child = v.object({
+  id,
+  name: createTextSchema(MAX_NAME_LENGTH),
+  birthYear: v.nullable(createIntegerSchema(0)),
+  avatarUri: v.nullable(v.string()),
+  avatarIcon: v.picklist(AVATAR_ICONS),
+  color: v.picklist(CHILD_COLORS),
+  ageViewOverride: v.nullable(v.picklist(AGE_VIEWS)),
+  balanceMinor: createIntegerSchema(0),
+  seenSequence: createIntegerSchema(0),
+  createdAt: timestamp,
+});
+
+const transaction = v.object({
+  sequence: createIntegerSchema(1),
+  id,
+  childId: id,
+  amountMinor: v.pipe(v.number(), v.safeInteger(), v.notValue(0)),
+  category: v.picklist(TRANSACTION_CATEGORIES),
+  note: text,
+  source: v.picklist(TRANSACTION_SOURCES),
+  sourceId: v.nullable(v.string()),
+  date,
+  createdAt: timestamp,
+});
+
+const allowanceRuleEntries = {
+  id,
+  childId: id,
+  amountMinor: amount,
+  startDate: date,
+  effectiveDate: date,
+  lastPaidDate: v.nullable(date),
+  active: v.boolean(),
+};
+
+const allowanceRule = v.variant("frequency", [
+  v.object({
+    ...allowanceRuleEntries,
+    frequency: v.picklist(["weekly", "fortnightly"]),
+    weekday: createIntegerSchema(0, 6),
+    dayOfMonth: v.null(),
+  }),
+  v.object({
+    ...allowanceRuleEntries,
+    frequency: v.literal("monthly"),
+    weekday: v.null(),
+    dayOfMonth: createIntegerSchema(1, MAX_DAY_OF_MONTH),
+  }),
+]);
+
+const interestRule = v.object({
+  childId: id,
+  rateBasisPoints: createIntegerSchema(1, MAX_RATE_BASIS_POINTS),
+  capMinor: v.nullable(amount),
+  startDate: date,
+  lastPaidDate: v.nullable(date),
+});
+
+const chore = v.object({
+  id,
+  childId: id,
+  title: text,
+  icon: v.picklist(CHORE_ICONS),
+  rewardMinor: amount,
+  repeat: v.picklist(CHORE_REPEATS),
+  status: v.picklist(CHORE_STATUSES),
+  availableDate: date,
+  successorDate: v.nullable(date),
+  declineReason: v.nullable(text),
+  finishedAt: v.nullable(timestamp),
+  decidedAt: v.nullable(timestamp),
+});
+
+const wishItem = v.object({
+  id,
+  childId: id,
+  url: v.nullable(v.pipe(v.string(), v.regex(/^https?:\/\//i))),
+  title: text,
+  priceMinor: v.nullable(amount),
+  imageUri: v.nullable(v.string()),
+  icon: v.picklist(WISH_ICONS),
+  status: v.picklist(WISH_STATUSES),
+  createdAt: timestamp,
+});
+
+const spendRequest = v.object({
+  id,
+  childId: id,
+  amountMinor: amount,
+  reason: text,
+  wishItemId: v.nullable(id),
+  status: v.picklist(SPEND_REQUEST_STATUSES),
+  declineReason: v.nullable(text),
+  createdAt: timestamp,
+  decidedAt: v.nullable(timestamp),
+});
+
+const badgeUnlock = v.object({
+  id,
+  childId: id,
+  badgeKey: v.picklist(BADGE_KEYS),
+  unlockedAt: timestamp,
+  seenAt: v.nullable(timestamp),
+});
+
+/** What every version of the format starts with. */
+export const BACKUP_HEADER_SCHEMA = v.object({
+  format: v.literal(BACKUP_FORMAT),
+  version: createIntegerSchema(1),
+});
+
+/** Parsing drops unknown keys, so none can reach an SQL statement as a column name. */
+export const BACKUP_SCHEMA: v.GenericSchema<Backup> = v.object({
+  format: v.literal(BACKUP_FORMAT),
+  version: v.literal(BACKUP_VERSION),
+  createdAt: timestamp,
+  household: v.object({
+    currency: v.pipe(v.string(), v.regex(/^[A-Z]{3}$/)),
+    fractionDigits: createIntegerSchema(0, 3),
+    createdAt: timestamp,
+  }),
+  records: v.object({
+    children: v.array(child),
+    transactions: v.array(transaction),
+    allowanceRules: v.array(allowanceRule),
+    interestRules: v.array(interestRule),
+    chores: v.array(chore),
+    wishItems: v.array(wishItem),
+    spendRequests: v.array(spendRequest),
+    badgeUnlocks: v.array(badgeUnlock),
+  }),
+  images: v.array(
+    v.object({
+      fileName: v.string(),
+      // v.base64() backtracks once per four characters, which overflows the regex stack on a large image.
+      base64: v.pipe(
+        v.string(),
+        v.check((value) => value.length % 4 === 0 && !/[^A-Za-z0-9+/=]/.test(value)),
+      ),
+    }),
+  ),
+});
