@@ -1,0 +1,66 @@
+import type { Database, SqlParameters, SqlValue } from "../adapters/Database";
+import { ServiceError } from "../domain/ServiceError";
+
+// Columns have the names of their records' properties. Only those names are interpolated; values are bound.
+
+export type TableName =
+  | "allowanceRules"
+  | "badgeUnlocks"
+  | "children"
+  | "chores"
+  | "households"
+  | "interestRules"
+  | "spendRequests"
+  | "transactions"
+  | "wishItems";
+
+type SqlRow<Row> = { [Column in keyof Row]: SqlValue };
+
+const INSERT_BATCH_SIZE = 1000;
+
+/** The first column of a query that always returns a row, such as an aggregate. */
+export function getScalar<Value extends SqlValue>(
+  database: Database,
+  sql: string,
+  parameters: SqlParameters,
+): Value {
+  const [value] = Object.values(database.getFirstSync<Record<string, Value>>(sql, parameters) ?? {});
+  if (value === undefined) throw new Error(`query returned no row: ${sql}`);
+  return value;
+}
+
+export function getRow<Row>(database: Database, table: TableName, id: string): Row {
+  const row = database.getFirstSync<Row>(`SELECT * FROM ${table} WHERE id = ?`, [id]);
+  if (row === null) throw new ServiceError("not_found", `${table} has no row with id ${id}`);
+  return row;
+}
+
+/** Every row, in insertion order. */
+export function listRows<Row>(database: Database, table: TableName): Row[] {
+  return database.getAllSync<Row>(`SELECT * FROM ${table} ORDER BY rowid`, []);
+}
+
+/** Binds each batch as one JSON array, because a statement per row makes a large restore slow. */
+export function insertRows<Row extends SqlRow<Row>>(database: Database, table: TableName, rows: Row[]): void {
+  const columns = Object.keys(rows[0] ?? {});
+  const values = columns.map((column) => `value ->> '${column}'`);
+  const sql = `INSERT INTO ${table} (${columns.join(", ")}) SELECT ${values.join(", ")} FROM json_each(?)`;
+  for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
+    database.runSync(sql, [JSON.stringify(rows.slice(offset, offset + INSERT_BATCH_SIZE))]);
+  }
+}
+
+export function updateRow<Changes extends SqlRow<Changes>>(
+  database: Database,
+  table: TableName,
+  id: string,
+  changes: Changes,
+): void {
+  const assignments = Object.keys(changes).map((column) => `${column} = ?`);
+  const values: SqlValue[] = Object.values(changes);
+  database.runSync(`UPDATE ${table} SET ${assignments.join(", ")} WHERE id = ?`, [...values, id]);
+}
+
+export function deleteRow(database: Database, table: TableName, id: string): void {
+  database.runSync(`DELETE FROM ${table} WHERE id = ?`, [id]);
+}

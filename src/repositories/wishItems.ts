@@ -1,0 +1,34 @@
+import type { Database } from "../adapters/Database";
+import type { WishItem } from "../domain/wishItem";
+import { getRow, getScalar, insertRows, updateRow } from "./sql";
+
+export function getWishItem(database: Database, wishItemId: string): WishItem {
+  return getRow(database, "wishItems", wishItemId);
+}
+
+/** Cheapest first, unpriced last. */
+export function listActiveWishItems(database: Database, childId: string): WishItem[] {
+  const sql =
+    "SELECT * FROM wishItems WHERE childId = ? AND status = 'active' ORDER BY priceMinor NULLS LAST, rowid";
+  return database.getAllSync(sql, [childId]);
+}
+
+/** Newest first. */
+export function listBoughtWishItems(database: Database, childId: string): WishItem[] {
+  const sql = "SELECT * FROM wishItems WHERE childId = ? AND status = 'bought' ORDER BY rowid DESC";
+  return database.getAllSync(sql, [childId]);
+}
+
+export function countBoughtWishItems(database: Database, childId: string): number {
+  return getScalar(database, "SELECT COUNT(*) FROM wishItems WHERE childId = ? AND status = 'bought'", [
+    childId,
+  ]);
+}
+
+export function insertWishItem(database: Database, wishItem: WishItem): void {
+  insertRows(database, "wishItems", [wishItem]);
+}
+
+export function updateWishItem(database: Database, wishItemId: string, changes: Partial<WishItem>): void {
+  updateRow(database, "wishItems", wishItemId, changes);
+}
