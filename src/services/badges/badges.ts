@@ -1,0 +1,44 @@
+import {
+  BADGE_KEYS,
+  getProgressRatio,
+  type BadgeKey,
+  type BadgeProgress,
+  type BadgeUnlock,
+} from "../../domain/badge";
+import { getBadgeUnlock, listBadgeUnlocks, updateBadgeUnlock } from "../../repositories/badgeUnlocks";
+import { getChild } from "../../repositories/children";
+import { assertOwner, assertOwnerOrParent } from "../auth/authorization";
+import { getTimestamp, type ServiceContext } from "../context";
+import { getBadgeProgress } from "./badgeProgress";
+
+export interface LockedBadge {
+  badgeKey: BadgeKey;
+  progress: BadgeProgress;
+}
+
+export interface BadgeCollection {
+  /** In the order of unlocking. */
+  unlocked: BadgeUnlock[];
+  /** The most nearly earned first. */
+  locked: LockedBadge[];
+}
+
+export function getBadges(context: ServiceContext, childId: string): BadgeCollection {
+  assertOwnerOrParent(context.session, childId);
+  const child = getChild(context.database, childId);
+  const unlocked = listBadgeUnlocks(context.database, childId);
+  const locked = BADGE_KEYS.filter((badgeKey) => unlocked.every((unlock) => unlock.badgeKey !== badgeKey))
+    .map((badgeKey) => ({ badgeKey, progress: getBadgeProgress(context, child, badgeKey) }))
+    .sort((first, second) => getProgressRatio(second.progress) - getProgressRatio(first.progress));
+  return { unlocked, locked };
+}
+
+export function findUnseenBadge(context: ServiceContext, childId: string): BadgeUnlock | null {
+  assertOwner(context.session, childId);
+  return listBadgeUnlocks(context.database, childId).find((unlock) => unlock.seenAt === null) ?? null;
+}
+
+export function markBadgeSeen(context: ServiceContext, unlockId: string): void {
+  assertOwner(context.session, getBadgeUnlock(context.database, unlockId).childId);
+  updateBadgeUnlock(context.database, unlockId, { seenAt: getTimestamp(context) });
+}

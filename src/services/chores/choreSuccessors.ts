@@ -1,0 +1,56 @@
+import { getLatestPlausibleDate, getNextOccurrenceDate, type Chore } from "../../domain/chore";
+import type { LocalDate } from "../../domain/localDate";
+import { insertChores, listUndecidedChores, updateChore } from "../../repositories/chores";
+import { createId, getToday, type ServiceContext } from "../context";
+
+// The callers of these functions authorize and hold a database transaction.
+
+export type ChoreInput = Pick<Chore, "title" | "icon" | "rewardMinor" | "repeat">;
+
+export function buildOpenChore(
+  context: ServiceContext,
+  childId: string,
+  { title, icon, rewardMinor, repeat }: ChoreInput,
+  availableDate: LocalDate,
+): Chore {
+  return {
+    id: createId(context),
+    childId,
+    title,
+    icon,
+    rewardMinor,
+    repeat,
+    status: "open",
+    availableDate,
+    successorDate: null,
+    declineReason: null,
+    finishedAt: null,
+    decidedAt: null,
+  };
+}
+
+/** Does nothing for a chore that does not repeat or has had a successor. */
+export function createSuccessor(context: ServiceContext, chore: Chore): void {
+  const successorDate = getNextOccurrenceDate(chore);
+  if (successorDate === null || chore.successorDate !== null) return;
+  insertChores(context.database, [buildOpenChore(context, chore.childId, chore, successorDate)]);
+  updateChore(context.database, chore.id, { successorDate });
+}
+
+/** A repeating chore returns on time even while its last occurrence waits for a parent. */
+export function createDueSuccessors(context: ServiceContext): void {
+  for (const chore of listUndecidedChores(context.database, "finished", null)) {
+    const successorDate = getNextOccurrenceDate(chore);
+    if (successorDate !== null && successorDate <= getToday(context)) createSuccessor(context, chore);
+  }
+}
+
+/** Makes the open chores that were scheduled under a wrong clock available today. */
+export function rescheduleFutureChores(context: ServiceContext): void {
+  const today = getToday(context);
+  for (const chore of listUndecidedChores(context.database, "open", null)) {
+    if (chore.availableDate > getLatestPlausibleDate(chore.repeat, today)) {
+      updateChore(context.database, chore.id, { availableDate: today });
+    }
+  }
+}

@@ -1,0 +1,84 @@
+import { getSampleDates, type HistoryRange } from "../../domain/historyRange";
+import { shiftMonth, toLocalMonth, type LocalMonth } from "../../domain/localDate";
+import { summarizeMonth, type MonthlySummary } from "../../domain/monthlySummary";
+import {
+  EMPTY_LEDGER_FILTER,
+  type BalancePoint,
+  type LedgerEntry,
+  type LedgerFilter,
+} from "../../domain/transaction";
+import { getChild } from "../../repositories/children";
+import { listCategoryFlows } from "../../repositories/effectiveTransactions";
+import { listClosingBalances, listLedgerEntries, type LedgerCursor } from "../../repositories/ledgerEntries";
+import { findFirstTransactionDate } from "../../repositories/transactions";
+import { assertOwnerOrParent } from "../auth/authorization";
+import { getToday, type ServiceContext } from "../context";
+
+const LEDGER_PAGE_SIZE = 30;
+const RECENT_ENTRY_COUNT = 4;
+
+export interface LedgerPage {
+  entries: LedgerEntry[];
+  /** Null on the last page. */
+  nextCursor: LedgerCursor | null;
+}
+
+/** Newest first. A null `cursor` gives the first page. */
+export function getLedgerPage(
+  context: ServiceContext,
+  childId: string,
+  filter: LedgerFilter,
+  cursor: LedgerCursor | null,
+): LedgerPage {
+  assertOwnerOrParent(context.session, childId);
+  const child = getChild(context.database, childId);
+  const entries = listLedgerEntries(context.database, child, filter, cursor, LEDGER_PAGE_SIZE);
+  return { entries, nextCursor: entries[LEDGER_PAGE_SIZE - 1] ?? null };
+}
+
+export function getRecentEntries(context: ServiceContext, childId: string): LedgerEntry[] {
+  assertOwnerOrParent(context.session, childId);
+  const child = getChild(context.database, childId);
+  return listLedgerEntries(context.database, child, EMPTY_LEDGER_FILTER, null, RECENT_ENTRY_COUNT);
+}
+
+/** Ends with today and the current balance. Empty for an empty ledger. */
+export function getSavingsHistory(
+  context: ServiceContext,
+  childId: string,
+  range: HistoryRange,
+): BalancePoint[] {
+  assertOwnerOrParent(context.session, childId);
+  const child = getChild(context.database, childId);
+  const firstDate = findFirstTransactionDate(context.database, childId);
+  if (firstDate === null) return [];
+  const today = getToday(context);
+  const earlierDates = getSampleDates(range, firstDate, today).slice(0, -1);
+  return [
+    ...listClosingBalances(context.database, child, earlierDates),
+    { date: today, balanceMinor: child.balanceMinor },
+  ];
+}
+
+export function getMonthlySummary(
+  context: ServiceContext,
+  childId: string,
+  month: LocalMonth,
+): MonthlySummary {
+  assertOwnerOrParent(context.session, childId);
+  return summarizeMonth(month, listCategoryFlows(context.database, childId, month));
+}
+
+/** Up to `limit` months, newest first, from the current month back to the month of the first transaction. */
+export function getMonthlySummaries(
+  context: ServiceContext,
+  childId: string,
+  limit: number,
+): MonthlySummary[] {
+  assertOwnerOrParent(context.session, childId);
+  const today = getToday(context);
+  const firstMonth = toLocalMonth(findFirstTransactionDate(context.database, childId) ?? today);
+  return Array.from({ length: limit }, (_, index) => shiftMonth(toLocalMonth(today), -index))
+    .filter((month, index) => index === 0 || month >= firstMonth)
+    .map((month) => getMonthlySummary(context, childId, month));
+}
