@@ -1,0 +1,57 @@
+// Symbols are upper case and have no dots. Among currencies that share one, the most common comes first.
+const SYMBOLS_BY_CURRENCY: Record<string, string[]> = {
+  USD: ["$", "US$", "$US", "U$S"],
+  EUR: ["€", "EURO", "EUROS"],
+  GBP: ["£"],
+  JPY: ["¥", "円"],
+  CNY: ["¥", "元", "CN¥", "RMB"],
+  SEK: ["KR"],
+  INR: ["₹", "RS"],
+  AED: ["دإ"],
+  ARS: ["$"],
+  AUD: ["$", "A$", "AU$"],
+  BDT: ["৳"],
+  BRL: ["R$"],
+  CAD: ["$", "C$", "CA$", "$CA", "CDN$"],
+  CHF: ["FR", "SFR"],
+  CLP: ["$"],
+  COP: ["$"],
+  CZK: ["KČ"],
+  DKK: ["KR"],
+  EGP: ["£", "E£", "جم", "جنيه"],
+  HKD: ["$", "HK$"],
+  HUF: ["FT"],
+  IDR: ["RP"],
+  ILS: ["₪", "NIS"],
+  ISK: ["KR"],
+  KRW: ["₩", "원"],
+  KWD: ["KD", "دك"],
+  KZT: ["₸", "ТГ"],
+  LKR: ["RS"],
+  MXN: ["$", "MX$"],
+  MYR: ["RM"],
+  NGN: ["₦"],
+  NOK: ["KR"],
+  NZD: ["$", "NZ$"],
+  PHP: ["₱"],
+  PKR: ["RS"],
+  PLN: ["ZŁ"],
+  RON: ["LEI"],
+  RUB: ["₽", "РУБ"],
+  BYN: ["РУБ"],
+  SAR: ["رس", "ريال"],
+  SGD: ["$", "S$"],
+  THB: ["฿"],
+  TRY: ["₺", "TL"],
+  TWD: ["$", "NT$", "元"],
+  UAH: ["₴", "ГРН"],
+  VND: ["₫", "Đ"],
+  ZAR: ["R"],
+};
+
+export function getCurrenciesForSymbol(symbol: string): string[] {
+  const upperCaseSymbol = symbol.toUpperCase();
+  return Object.entries(SYMBOLS_BY_CURRENCY)
+    .filter(([, symbols]) => symbols.includes(upperCaseSymbol))
+    .map(([code]) => code);
+}
