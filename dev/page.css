@@ -1,0 +1,48 @@
+html,
+body,
+#root {
+  height: 100%;
+}
+
+body {
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+/*
+ * A desktop browser's env(safe-area-inset-*) values are 0 and cannot be set, so these rules give a phone's
+ * insets to the element that measures them.
+ */
+body > div[style*="safe-area-inset-top"] {
+  padding: 47px 0 34px !important;
+
+  @media (width < 360px) {
+    padding: 20px 0 0 !important;
+  }
+
+  @media (width >= 700px) {
+    padding: 24px 0 20px !important;
+  }
+}
+
+/* A phone's scroll indicators take no width. */
+* {
+  scrollbar-width: none;
+}
+
+/* Resembles the compact picker of iOS. */
+.date-time-picker {
+  color-scheme: light dark;
+  box-sizing: border-box;
+  min-height: 44px;
+  padding: 0 12px;
+  border: 0;
+  border-radius: 12px;
+  background: light-dark(#eceaf7, #2c2652);
+  font:
+    16px Inter_600SemiBold,
+    sans-serif;
+}
