@@ -82,8 +82,7 @@ class ElementCursor implements PageElement, Partial<Handler> {
   }
 
   onopentag(tagName: string, attributes: Record<string, string>): void {
-    // Keeps 14<sup>99</sup> from reading as 1499.
-    this.ontext(" ");
+    this.separateText();
     this.depth += 1;
     this.tagName = tagName;
     this.attributes = attributes;
@@ -103,5 +102,11 @@ class ElementCursor implements PageElement, Partial<Handler> {
     while (this.closeListeners.at(-1)?.depth === this.depth) this.closeListeners.pop()?.callback();
     this.depth -= 1;
     this.isInScriptOrStyle = false;
+    this.separateText();
+  }
+
+  /** Keeps `14<sup>99</sup>` from reading as 1499. */
+  private separateText(): void {
+    this.ontext(" ");
   }
 }

@@ -5,7 +5,8 @@ const NUMBER_PATTERN = /\d(?:[\d.,'’ ]*\d)?/g;
 const PLAIN_DECIMAL = /^(\d+)(?:[.,](\d+))?$/;
 // Groups of two digits are Indian lakhs and crores. The decimal separator differs from the group separator.
 const GROUPED_DECIMAL = /^([1-9]\d{0,2}([.,'’ ])(?:\d{2,3}\2)*\d{3})(?:(?!\2)[.,](\d+))?$/;
-const AMBIGUOUS_DECIMAL = /^[1-9]\d{0,2}\.\d{3}$/;
+const DOT_AND_THREE_DIGITS = /^[1-9]\d{0,2}\.\d{3}$/;
+const COMMA_AND_THREE_DIGITS = /^[1-9]\d{0,2},\d{3}$/;
 
 /**
  * Converts a shop's price to a plain decimal, rounded to `fractionDigits` as the shop displays it.
@@ -35,9 +36,12 @@ function findDecimalText(amountText: string, fractionDigits: number): string | n
   const [numberText, ...otherNumbers] = text.match(NUMBER_PATTERN) ?? [];
   if (numberText === undefined || otherNumbers.length > 0) return null;
 
-  if (fractionDigits === 3 && PLAIN_DECIMAL.test(numberText)) return numberText;
+  if (fractionDigits === 3 && PLAIN_DECIMAL.test(numberText)) {
+    // "25,000" is 25 dinars in Tunisia and 25000 in Iraq.
+    return COMMA_AND_THREE_DIGITS.test(numberText) ? null : numberText;
+  }
   // "1.299 €" is formatted for display and so is grouped, but a bare "14.990" can be either 14.99 or 14990.
-  if (fractionDigits > 0 && AMBIGUOUS_DECIMAL.test(text)) return null;
+  if (fractionDigits > 0 && DOT_AND_THREE_DIGITS.test(text)) return null;
   const [, integerPart, , fractionPart = "0"] = GROUPED_DECIMAL.exec(numberText) ?? [];
   return integerPart ? `${integerPart.replace(/\D/g, "")}.${fractionPart}` : numberText;
 }

@@ -5,6 +5,7 @@ const CHALLENGE_MARKER = /captcha|turnstile|challenge-(form|container)|_incapsul
 const CHALLENGE_ATTRIBUTES = new Map([
   ["form", ["action", "id"]],
   ["iframe", ["src"]],
+  ["script", ["src"]],
   ["div", ["id", "class"]],
 ]);
 // A bot wall is a small page. A large page with a captcha is a shop page with a review or newsletter form.

@@ -38,6 +38,13 @@ export function createMicrodataSource(): ProductSource<MicrodataFields> {
     return hasFoundProduct ? "unrelated" : "product";
   }
 
+  // A price that precedes the product belongs to a basket or a banner.
+  function startProduct(): void {
+    hasFoundProduct = true;
+    valueByProperty.delete("price");
+    valueByProperty.delete("lowprice");
+  }
+
   function readProperty(element: PageElement, property: string): void {
     const setValue = (value: string): void => {
       if (!getValue(property)) valueByProperty.set(property, value);
@@ -53,7 +60,7 @@ export function createMicrodataSource(): ProductSource<MicrodataFields> {
       const scope = scopes.at(-1) ?? "page";
       if (element.hasAttribute("itemtype")) {
         const innerScope = classifyScope(element, scope);
-        hasFoundProduct ||= innerScope === "product";
+        if (innerScope === "product") startProduct();
         scopes.push(innerScope);
         element.onClose(() => scopes.pop());
       } else if (element.hasAttribute("itemprop")) {
