@@ -26,7 +26,8 @@ export function getTextLength(text: string): number {
 /** Returns `text` as one trimmed line, or throws when it breaks the rule of `field`. */
 export function validateText(field: keyof typeof TEXT_RULES, text: string): string {
   const { maxLength, tooLongCode, emptyCode }: TextRule = TEXT_RULES[field];
-  const line = text.replace(/\p{Cc}+/gu, " ").trim();
+  // Cs matches half of a surrogate pair, which SQLite would store as invalid UTF-8.
+  const line = text.replace(/[\p{Cc}\p{Cs}]+/gu, " ").trim();
   const length = getTextLength(line);
   if (length === 0 && emptyCode) throw new ServiceError(emptyCode, `${field} is empty`);
   if (length > maxLength)
