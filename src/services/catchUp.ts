@@ -3,10 +3,12 @@ import { unlockEarnedBadges } from "./badges/badgeProgress";
 import { createDueSuccessors } from "./chores/choreSuccessors";
 import { runInTransaction, type ServiceContext } from "./context";
 import { processDuePayments } from "./payments/duePayments";
+import { resumeSuspendedInterest } from "./payments/futurePayments";
 
 /** The caller holds a database transaction. */
 export function applyCatchUp(context: ServiceContext): void {
   for (const child of listChildren(context.database)) {
+    resumeSuspendedInterest(context, child.id);
     processDuePayments(context, child.id);
     unlockEarnedBadges(context, child.id);
   }
