@@ -33,7 +33,7 @@ function createColorPiggy(scale: number): Shape {
 /** Android reads only the alpha channel of these icons, so a mask cuts the face out of the body. */
 function serializeSilhouette(scale: number): string {
   const maskShapes = [
-    ...recolorShapes([...PIGGY_BODY, PIGGY_COIN], WHITE),
+    ...recolorShapes([...PIGGY_BODY, transformShapes({ y: -4 }, [PIGGY_COIN])], WHITE),
     ...recolorShapes([...PIGGY_PARTS.slot, ...PIGGY_PARTS.snout, ...PIGGY_PUPILS, PIGGY_SMILE], BLACK),
     ...recolorShapes(PIGGY_PARTS.nostrils, WHITE),
   ];

@@ -1,7 +1,7 @@
 import type { Point } from "../../../src/components/artwork/geometry/shape";
 
 /** Lottie's Bézier path: the closed flag, vertices, and in and out tangents relative to each vertex. */
-export interface Contour {
+interface Contour {
   c: boolean;
   v: Point[];
   i: Point[];

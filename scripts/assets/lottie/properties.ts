@@ -9,9 +9,9 @@ const EASINGS = {
 };
 
 /** `easing` and `controlPoint`, which curves a motion path, apply from this keyframe to the next. */
-export type Keyframe<Value> = [frame: number, value: Value, easing?: keyof typeof EASINGS, controlPoint?: Point];
+type Keyframe<Value> = [frame: number, value: Value, easing?: keyof typeof EASINGS, controlPoint?: Point];
 
-export type Property<Value> = Value | { keyframes: Keyframe<Value>[] };
+type Property<Value> = Value | { keyframes: Keyframe<Value>[] };
 
 export interface Motion {
   anchor?: Point;

@@ -10,7 +10,7 @@ const MEDAL_COLORS: Record<BadgeKey, MedalColors> = {
   first_coin: { light: "#FFE07D", base: "#F5A011", dark: "#B85F05" },
   saver_10: { light: "#8DF0BE", base: "#1DB677", dark: "#08784F" },
   saver_50: { light: "#8EEDF5", base: "#16AECB", dark: "#09708F" },
-  saver_100: { light: "#CDB8FF", base: "#8557F5", dark: "#4E22BD" },
+  saver_100: { light: "#E2D6FF", base: "#A888FF", dark: "#3D169E" },
   goal_getter: { light: "#FFABA3", base: "#F4525F", dark: "#B5233F" },
   helper: { light: "#A3CEFF", base: "#3D86F2", dark: "#1A50B5" },
   patient_pig: { light: "#FFBFD8", base: "#F0609A", dark: "#B3225F" },

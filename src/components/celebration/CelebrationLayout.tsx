@@ -1,6 +1,6 @@
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
@@ -47,8 +47,10 @@ export function CelebrationLayout({
           <RayBackdrop />
           {renderArtwork(artworkSize)}
         </View>
-        <Entrance index={3} style={styles.text}>
-          {children}
+        <Entrance index={3} style={styles.textColumn}>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
+            {children}
+          </ScrollView>
         </Entrance>
       </View>
       {action}
@@ -64,5 +66,6 @@ const styles = StyleSheet.create({
     backgroundColor: DARK_THEME.colors.background,
   },
   content: { flex: 1, alignItems: "center", justifyContent: "center" },
-  text: { ...COLUMN_STYLE, gap: SPACING.xs, paddingHorizontal: SPACING.gutter },
+  textColumn: { ...COLUMN_STYLE, flexShrink: 1 },
+  text: { gap: SPACING.xs, paddingHorizontal: SPACING.gutter },
 });

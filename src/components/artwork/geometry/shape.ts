@@ -28,7 +28,7 @@ export interface Primitive {
 }
 
 /** Scales, then rotates clockwise in degrees about the origin, then translates. */
-export interface Transform {
+interface Transform {
   x: number;
   y: number;
   rotation: number;
@@ -36,7 +36,7 @@ export interface Transform {
   scaleY: number;
 }
 
-export interface Group {
+interface Group {
   shapes: Shape[];
   transform: Transform;
 }
