@@ -2,6 +2,7 @@ import { addMonths } from "date-fns/addMonths";
 import type { Adapters } from "../../src/adapters/Adapters";
 import { runCatchUp } from "../../src/services/catchUp";
 import { openServiceContext } from "../../src/services/household/startup";
+import { seedGeneratedHousehold } from "./generated/seedGeneratedHousehold";
 import { EXTREME_HISTORIES } from "./histories/extremes";
 import { LEO_HISTORY } from "./histories/leo";
 import { MIA_HISTORY } from "./histories/mia";
@@ -34,4 +35,6 @@ export const SCENARIOS: Record<string, Scenario> = {
   extremes: { label: "Extremes", seed: (adapters) => replayHistories(adapters, "EUR", EXTREME_HISTORIES) },
   yen: { label: "Japanese yen", seed: (adapters) => replayHistories(adapters, "JPY", DEMO_HISTORIES) },
   "wrong-clock": { label: "Wrong clock", seed: seedWrongClock },
+  usual: { label: "5,000 entries", seed: (adapters) => seedGeneratedHousehold(adapters, 1) },
+  "ten-times": { label: "50,000 entries", seed: (adapters) => seedGeneratedHousehold(adapters, 10) },
 };
