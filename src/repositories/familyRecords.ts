@@ -17,10 +17,19 @@ export function readFamilyRecords(database: Database): FamilyRecords {
   };
 }
 
+/** A `seenSequence` can refer to a deleted transaction, and new transactions must be numbered above it. */
+function reserveSeenSequences(database: Database): void {
+  database.execSync(
+    `DELETE FROM sqlite_sequence WHERE name = 'transactions';
+     INSERT INTO sqlite_sequence SELECT 'transactions', COALESCE(MAX(seenSequence), 0) FROM children`,
+  );
+}
+
 /** Several statements: the caller holds a transaction. */
 export function replaceFamilyRecords(database: Database, records: FamilyRecords): void {
   database.runSync("DELETE FROM children", []);
   insertRows(database, "children", records.children);
+  reserveSeenSequences(database);
   insertTransactions(database, records.transactions);
   insertRows(database, "allowanceRules", records.allowanceRules);
   insertRows(database, "interestRules", records.interestRules);
