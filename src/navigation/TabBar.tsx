@@ -72,7 +72,9 @@ function Tab({ label, badge, icon, isSelected, onPress }: TabProps): ReactElemen
       onPress={onPress}
       style={styles.tab}
     >
-      <View style={[styles.indicator, isSelected && { backgroundColor: tones.violet.background }]}>
+      <View
+        style={[styles.indicator, { backgroundColor: isSelected ? tones.violet.background : colors.card }]}
+      >
         <Icon name={isSelected ? icon : `${icon}-outline`} size={23} color={color} />
         {badge ? (
           <View style={[styles.badge, { backgroundColor: colors.badge, borderColor: colors.card }]}>

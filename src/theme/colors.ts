@@ -26,22 +26,26 @@ export interface Theme {
   };
   tones: Record<Tone, { foreground: string; background: string }>;
   gradients: Record<"brand" | "danger" | "mint" | "gold", Gradient>;
-  childColors: Record<ChildColor, { gradient: Gradient; accent: string; tint: string }>;
+  /** `gradient` is dark enough for white text; `vividGradient` is for shapes that carry none. */
+  childColors: Record<
+    ChildColor,
+    { gradient: Gradient; vividGradient: Gradient; accent: string; tint: string }
+  >;
   /** Values for the `boxShadow` style. */
   shadows: Record<"card" | "floating" | "tabBar", string>;
 }
 
-const CHILD_GRADIENTS: Record<ChildColor, Gradient> = {
-  violet: ["#5428CF", "#7C4DF0"],
-  blue: ["#1546B8", "#2A6BE6"],
-  teal: ["#065A68", "#0B7F8C"],
-  green: ["#11602F", "#1F8544"],
-  orange: ["#AD330B", "#C94F0A"],
-  pink: ["#A81859", "#D42E78"],
-};
+const CHILD_GRADIENTS = {
+  violet: { gradient: ["#5428CF", "#7C4DF0"], vividGradient: ["#6A3BE4", "#A077FF"] },
+  blue: { gradient: ["#1546B8", "#2A6BE6"], vividGradient: ["#2F74EE", "#66ADFF"] },
+  teal: { gradient: ["#065A68", "#0B7F8C"], vividGradient: ["#0D98A8", "#3FCFDC"] },
+  green: { gradient: ["#11602F", "#1F8544"], vividGradient: ["#35A23F", "#84D455"] },
+  orange: { gradient: ["#AD330B", "#C94F0A"], vividGradient: ["#EE6C1A", "#FFAA4D"] },
+  pink: { gradient: ["#A81859", "#D42E78"], vividGradient: ["#E23D85", "#FF85B5"] },
+} as const;
 
 const GRADIENTS: Theme["gradients"] = {
-  brand: CHILD_GRADIENTS.violet,
+  brand: CHILD_GRADIENTS.violet.gradient,
   danger: ["#B42318", "#D5362B"],
   mint: ["#0E9F6E", "#3DDC9B"],
   gold: ["#FFC83D", "#FFDD7A"],
@@ -75,12 +79,12 @@ export const LIGHT_THEME: Theme = {
   },
   gradients: GRADIENTS,
   childColors: {
-    violet: { gradient: CHILD_GRADIENTS.violet, accent: "#5B2FD1", tint: "#ECE5FF" },
-    blue: { gradient: CHILD_GRADIENTS.blue, accent: "#1857B8", tint: "#DDEDFF" },
-    teal: { gradient: CHILD_GRADIENTS.teal, accent: "#076A76", tint: "#D5F5F7" },
-    green: { gradient: CHILD_GRADIENTS.green, accent: "#176E37", tint: "#DDF7DF" },
-    orange: { gradient: CHILD_GRADIENTS.orange, accent: "#AD3F08", tint: "#FFE8D4" },
-    pink: { gradient: CHILD_GRADIENTS.pink, accent: "#B3225F", tint: "#FFE2EE" },
+    violet: { ...CHILD_GRADIENTS.violet, accent: "#5B2FD1", tint: "#ECE5FF" },
+    blue: { ...CHILD_GRADIENTS.blue, accent: "#1857B8", tint: "#DDEDFF" },
+    teal: { ...CHILD_GRADIENTS.teal, accent: "#076A76", tint: "#D5F5F7" },
+    green: { ...CHILD_GRADIENTS.green, accent: "#176E37", tint: "#DDF7DF" },
+    orange: { ...CHILD_GRADIENTS.orange, accent: "#AD3F08", tint: "#FFE8D4" },
+    pink: { ...CHILD_GRADIENTS.pink, accent: "#B3225F", tint: "#FFE2EE" },
   },
   shadows: {
     card: "0 6px 20px #2A1A6B0F",
@@ -115,12 +119,12 @@ export const DARK_THEME: Theme = {
   },
   gradients: GRADIENTS,
   childColors: {
-    violet: { gradient: CHILD_GRADIENTS.violet, accent: "#BDA6FF", tint: "#33266B" },
-    blue: { gradient: CHILD_GRADIENTS.blue, accent: "#8FC1FF", tint: "#17335E" },
-    teal: { gradient: CHILD_GRADIENTS.teal, accent: "#62DCE6", tint: "#103C47" },
-    green: { gradient: CHILD_GRADIENTS.green, accent: "#7CE09A", tint: "#163F28" },
-    orange: { gradient: CHILD_GRADIENTS.orange, accent: "#FFB27A", tint: "#4D2A14" },
-    pink: { gradient: CHILD_GRADIENTS.pink, accent: "#FF9BBD", tint: "#4D1C38" },
+    violet: { ...CHILD_GRADIENTS.violet, accent: "#BDA6FF", tint: "#33266B" },
+    blue: { ...CHILD_GRADIENTS.blue, accent: "#8FC1FF", tint: "#17335E" },
+    teal: { ...CHILD_GRADIENTS.teal, accent: "#62DCE6", tint: "#103C47" },
+    green: { ...CHILD_GRADIENTS.green, accent: "#7CE09A", tint: "#163F28" },
+    orange: { ...CHILD_GRADIENTS.orange, accent: "#FFB27A", tint: "#4D2A14" },
+    pink: { ...CHILD_GRADIENTS.pink, accent: "#FF9BBD", tint: "#4D1C38" },
   },
   shadows: {
     card: "0 6px 20px #05030F40",

@@ -1,12 +1,13 @@
 // Upper bounds of the glyph advances, in em, over the four app fonts.
 const GLYPH_WIDTHS: readonly [glyphs: string, width: number][] = [
-  [" \u00a0\u202f", 0.3],
-  ["1.,'’", 0.44],
-  ["2356789", 0.66],
-  ["04+−$£¥", 0.73],
-  ["€", 0.84],
+  [" \u00a0\u202f", 0.27],
+  ["1.,'’IJrł", 0.43],
+  ["235679FSkz", 0.65],
+  ["48+−$£¥PR", 0.69],
+  ["0", 0.72],
+  ["€ACHKU", 0.79],
 ];
-const FALLBACK_GLYPH_WIDTH = 1;
+const FALLBACK_GLYPH_WIDTH = 1.05;
 
 /** An upper bound of the rendered width of `text` at `fontSize`. */
 export function estimateAmountWidth(text: string, fontSize: number): number {

@@ -13,16 +13,16 @@ interface AvatarProps {
 }
 
 export function Avatar({ child, size = 44 }: AvatarProps): ReactElement {
-  const { childColors, isDark } = useTheme();
-  const { accent, gradient, tint } = childColors[child.color];
-  const ringWidth = size >= 72 ? 3 : 1.5;
-  // The ring and an equally wide gap, on both sides.
-  const pictureSize = size - 4 * ringWidth;
+  const { childColors } = useTheme();
+  const { vividGradient, tint } = childColors[child.color];
+  const ringWidth = size >= 72 ? 3 : 2;
+  // The ring and a gap half as wide, on both sides.
+  const pictureSize = size - 3 * ringWidth;
   const ringStyle = {
     width: size,
     height: size,
     borderWidth: ringWidth,
-    borderColor: isDark ? accent : gradient[1],
+    borderColor: vividGradient[0],
   };
   return (
     <View aria-hidden style={[styles.ring, ringStyle]}>

@@ -51,8 +51,13 @@ export function Banner({ tone, icon, text, action, onDismiss }: BannerProps): Re
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: "row", padding: SPACING.xs, borderRadius: RADII.control },
-  content: { flex: 1, flexDirection: "row", gap: SPACING.md, padding: SPACING.md },
+  banner: {
+    flexDirection: "row",
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.control,
+  },
+  content: { flex: 1, flexDirection: "row", gap: SPACING.md, paddingVertical: SPACING.md },
   message: { flex: 1, gap: SPACING.sm },
   action: { alignSelf: "flex-start", maxWidth: "100%" },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import type { Tone } from "../../theme/colors";
-import { MIN_TOUCH_SIZE, RADII } from "../../theme/layout";
+import { MIN_TOUCH_SIZE, RADII, SPACING } from "../../theme/layout";
 import { useTheme } from "../../theme/useTheme";
 import { Icon, type IconName } from "./Icon";
 import { Touchable } from "./Touchable";
@@ -10,7 +10,7 @@ interface IconButtonProps {
   icon: IconName;
   accessibilityLabel: string;
   onPress(): void;
-  /** `round` for headers, `tonal` for a tinted square, `plain` for a bare icon in a row or field. */
+  /** `round` for headers, `tonal` for a tinted square, `plain` for a bare icon that ends a row or field. */
   variant?: "round" | "tonal" | "plain";
   /** The colour of the tonal and plain variants. */
   tone?: Tone;
@@ -35,6 +35,7 @@ export function IconButton({
         styles.button,
         variant === "round" && [styles.round, { backgroundColor: colors.card, boxShadow: shadows.card }],
         variant === "tonal" && { backgroundColor: tones[tone].background },
+        variant === "plain" && styles.plain,
       ]}
     >
       <Icon name={icon} size={22} color={variant === "round" ? "text" : tone} />
@@ -51,4 +52,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.tile,
   },
   round: { width: 48, height: 48, borderRadius: RADII.pill },
+  // Aligns the icon, rather than its touch target, with the end of the row.
+  plain: { marginRight: -SPACING.md },
 });

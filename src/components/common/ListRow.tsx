@@ -1,10 +1,14 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { ForegroundColor } from "../../theme/colors";
-import { CONTROL_HEIGHT, SPACING } from "../../theme/layout";
+import { MIN_TOUCH_SIZE, SPACING } from "../../theme/layout";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Surface, type SurfaceProps } from "./Surface";
+
+// Below these widths, at a font scale of 1, `actions` and `trailing` wrap onto a line of their own.
+const MIN_CONTENT_WIDTH = 140;
+const MIN_TEXT_WIDTH = 80;
 
 interface ListRowProps extends Pick<SurfaceProps, "onPress" | "accessibilityLabel"> {
   title: string;
@@ -28,38 +32,57 @@ export function ListRow({
   actions,
   ...surfaceProps
 }: ListRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <Surface style={styles.content} {...surfaceProps}>
+      <Surface style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]} {...surfaceProps}>
         {leading}
-        <View style={styles.text}>
-          <AppText variant="bodyStrong" color={titleColor}>
-            {title}
-          </AppText>
-          {subtitle ? (
-            <AppText variant="caption" color="muted">
-              {subtitle}
+        <View style={styles.body}>
+          <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+            <AppText variant="bodyStrong" color={titleColor}>
+              {title}
             </AppText>
-          ) : null}
+            {subtitle ? (
+              <AppText variant="caption" color="muted">
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
         </View>
-        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
         {hasChevron && <Icon name="chevron-forward" size={18} color="placeholder" />}
       </Surface>
-      {actions}
+      {actions ? <View style={styles.actions}>{actions}</View> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: SPACING.sm,
+  },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.md,
-    minHeight: CONTROL_HEIGHT,
+    minHeight: MIN_TOUCH_SIZE,
     paddingVertical: SPACING.sm,
   },
-  text: { flex: 1 },
-  trailing: { alignItems: "flex-end", maxWidth: "42%" },
+  body: {
+    flex: 1,
+    justifyContent: "flex-end",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.sm,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
+  trailing: { alignItems: "flex-end", maxWidth: "100%" },
+  actions: { flexDirection: "row", alignItems: "center", gap: SPACING.xs, paddingVertical: SPACING.xs },
 });

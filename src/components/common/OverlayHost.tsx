@@ -1,6 +1,7 @@
 import { OverlayProvider } from "@gluestack-ui/overlay";
 import { createToastHook, ToastProvider as ToastListProvider } from "@gluestack-ui/toast";
 import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 import { useEntranceStyle } from "../../theme/motion";
 import { ModalDepthContext, useModalCount } from "./modalStack";
@@ -45,7 +46,10 @@ function ToastPresenter({ toast }: { toast: Toast }): null {
 }
 
 function ToastAnimation({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Animated.View style={[{ pointerEvents: "none" }, useEntranceStyle("drop")]}>{children}</Animated.View>
-  );
+  return <Animated.View style={[styles.toast, useEntranceStyle("drop")]}>{children}</Animated.View>;
 }
+
+const styles = StyleSheet.create({
+  // The header buttons under a toast stay pressable.
+  toast: { pointerEvents: "none" },
+});

@@ -22,15 +22,14 @@ export function ProgressBar({
   childColor = "violet",
   isOnGradient,
 }: ProgressBarProps): ReactElement {
-  const { colors, gradients, childColors, isDark } = useTheme();
+  const { colors, gradients, childColors } = useTheme();
   const isComplete = ratio >= 1;
   const percent = isComplete ? 100 : Math.min(Math.round(Math.max(ratio, 0) * 100), 99);
 
   function getFillGradient(): Gradient {
     if (isOnGradient) return gradients.gold;
     if (isComplete) return gradients.mint;
-    const { gradient, accent } = childColors[childColor];
-    return isDark ? [gradient[1], accent] : gradient;
+    return childColors[childColor].vividGradient;
   }
 
   return (

@@ -24,27 +24,33 @@ export function ToastCard({ toast }: { toast: Toast }): ReactElement {
   const { colors, shadows } = useTheme();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const placementStyle = {
-    // gluestack wraps each toast in React Native's SafeAreaView, which applies insets on iOS only.
-    marginTop: SPACING.sm + (Platform.OS === "ios" ? 0 : insets.top),
-    maxWidth: Math.min(width, MAX_COLUMN_WIDTH) - 2 * SPACING.gutter,
-  };
+  const anchorStyle = { width: Math.min(width, MAX_COLUMN_WIDTH) - 2 * SPACING.gutter, height: insets.top };
+  // gluestack wraps each toast in React Native's SafeAreaView, which applies insets on iOS only.
+  const top = SPACING.xs + (Platform.OS === "ios" ? 0 : insets.top);
   return (
-    <View
-      accessible
-      role="status"
-      style={[styles.card, placementStyle, { backgroundColor: colors.raised, boxShadow: shadows.floating }]}
-    >
-      <IconTile icon={ICON_BY_TONE[toast.tone]} tone={toast.tone} size={36} />
-      <AppText variant="label" style={styles.message}>
-        {toast.message}
-      </AppText>
+    <View style={anchorStyle}>
+      <View style={[styles.overhang, { top }]}>
+        {" "}
+        <View
+          accessible
+          role="status"
+          style={[styles.card, { backgroundColor: colors.raised, boxShadow: shadows.floating }]}
+        >
+          <IconTile icon={ICON_BY_TONE[toast.tone]} tone={toast.tone} size={36} />
+          <AppText variant="label" style={styles.message}>
+            {toast.message}
+          </AppText>
+        </View>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // Out of flow, so that gluestack's containers do not grow over the header and take its touches.
+  overhang: { position: "absolute", left: 0, right: 0, alignItems: "center" },
   card: {
+    maxWidth: "100%",
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.md,

@@ -8,11 +8,12 @@ interface TouchableProps extends Omit<PressableProps, "style"> {
 
 /** The base of every control: a button role, the minimum touch size, and pressed and disabled feedback. */
 export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactElement {
+  const isDimmed = disabled && !pressableProps["aria-busy"];
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, isDimmed && styles.dimmed]}
       {...pressableProps}
     />
   );
@@ -21,5 +22,5 @@ export function Touchable({ style, disabled, ...pressableProps }: TouchableProps
 const styles = StyleSheet.create({
   target: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE },
   pressed: { opacity: 0.7, transform: [{ scale: 0.98 }] },
-  disabled: { opacity: 0.5 },
+  dimmed: { opacity: 0.5 },
 });

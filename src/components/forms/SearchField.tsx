@@ -1,6 +1,4 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { SPACING } from "../../theme/layout";
 import { IconButton } from "../common/IconButton";
 import { TextField } from "./TextField";
 
@@ -14,14 +12,12 @@ interface SearchFieldProps {
 
 export function SearchField(props: SearchFieldProps): ReactElement {
   const clearButton = (
-    <View style={styles.clearButton}>
-      <IconButton
-        icon="close-circle"
-        accessibilityLabel="Clear search"
-        variant="plain"
-        onPress={() => props.onChangeText("")}
-      />
-    </View>
+    <IconButton
+      icon="close-circle"
+      accessibilityLabel="Clear search"
+      variant="plain"
+      onPress={() => props.onChangeText("")}
+    />
   );
   return (
     <TextField
@@ -36,7 +32,3 @@ export function SearchField(props: SearchFieldProps): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  clearButton: { marginRight: -SPACING.md },
-});

@@ -1,0 +1,16 @@
+/** Hides `children` from screen readers while the full-screen `overlay` is present. */
+export function Coverable({ children, overlay }: { children: ReactNode; overlay: ReactNode }): ReactElement {
+  return (
+    <>
+      {/* Without collapsable, a change of aria-hidden would move the native views to another parent. */}
+      <View collapsable={false} aria-hidden={Boolean(overlay)} style={styles.content}>
+        {children}
+      </View>
+      {overlay}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

@@ -1,0 +1,18 @@
+interface SectionProps {
+  title: string;
+  action?: ButtonAction;
+  /** Nothing is rendered when this is empty. */
+  children: ReactElement[];
+  /** Puts `children` in one card, as its rows. */
+  isList?: boolean;
+}
+
+export function Section({ title, action, children, isList }: SectionProps): ReactElement | null {
+  if (children.length === 0) return null;
+  return (
+    <Column>
+      <SectionHeader title={title} action={action} />
+      {isList ? <Card isList>{children}</Card> : children}
+    </Column>
+  );
+}
