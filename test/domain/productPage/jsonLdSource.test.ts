@@ -109,6 +109,12 @@ describe("JSON-LD", () => {
     },
   );
 
+  it("reads the first variant's image when the product group has none", async () => {
+    const json = { "@type": "ProductGroup", hasVariant: [buildProduct({ image: "/a.jpg" })] };
+
+    expect((await extractFromMarkup(buildJsonLd(json)))?.imageUrl).toBe("https://shop.example/a.jpg");
+  });
+
   it("uses the decoded name when the page has no title", async () => {
     const product = await extractProduct(buildJsonLd(buildProduct({ name: "Paint &amp; Play" })), PAGE_URL);
 

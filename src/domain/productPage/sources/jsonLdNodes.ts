@@ -2,7 +2,7 @@
 export type JsonLdNode = ReadonlyMap<string, unknown>;
 
 // A script is read in one synchronous step, which these limits keep short.
-export const MAX_SCRIPT_LENGTH = 512 * 1024;
+export const MAX_SCRIPT_LENGTH = 256 * 1024;
 const MAX_REPAIR_LENGTH = 64 * 1024;
 const MAX_NODE_COUNT = 250;
 const MAX_PROPERTY_COUNT = 60;

@@ -49,7 +49,7 @@ function getFields(items: JsonLdNode[], scoreUrl: UrlScorer): JsonLdFields {
   const { prices, fallbackPrices } = getOfferPrices(nodes, scoreUrl);
   return {
     title: toPlainText(nodes.map(getName).find(Boolean) ?? ""),
-    imageUrls: nodes.map(getImageUrl),
+    imageUrls: [...nodes, ...getChildNodes(nodes, "hasvariant").slice(0, 1)].map(getImageUrl),
     prices: hasProduct ? prices : [],
     fallbackPrices: hasProduct ? fallbackPrices : [...prices, ...fallbackPrices],
   };
