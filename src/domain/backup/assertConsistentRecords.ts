@@ -84,11 +84,23 @@ function assertOnlyApprovedRecordsPaid({ transactions, chores, spendRequests }: 
   );
 }
 
+function assertSpendRequestsExist({ transactions, spendRequests }: FamilyRecords): void {
+  const ownerIds = new Map<string | null, string>(spendRequests.map(({ id, childId }) => [id, childId]));
+  const orphan = transactions.find(
+    ({ source, sourceId, childId }) => source === "spend" && ownerIds.get(sourceId) !== childId,
+  );
+  assertCondition(
+    !orphan,
+    `sourceId ${orphan?.sourceId} is not a spend request of childId ${orphan?.childId}`,
+  );
+}
+
 /** Checks the relations between records, so that a restore is refused before it replaces anything. */
 export function assertConsistentRecords(records: FamilyRecords): void {
   assertUniqueness(records);
   assertOwners(records);
   assertBalances(records);
   assertReversals(records);
+  assertSpendRequestsExist(records);
   assertOnlyApprovedRecordsPaid(records);
 }

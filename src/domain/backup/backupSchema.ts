@@ -6,32 +6,28 @@ import { CHORE_ICONS, CHORE_REPEATS, CHORE_STATUSES } from "../chore";
 import { MAX_RATE_BASIS_POINTS } from "../interest";
 import { isLocalDate, MAX_DATE } from "../localDate";
 import { SPEND_REQUEST_STATUSES } from "../spendRequest";
-import { getTextLength, MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from "../text";
 import { TRANSACTION_CATEGORIES, TRANSACTION_SOURCES } from "../transaction";
 import { WISH_ICONS, WISH_STATUSES } from "../wishItem";
 import { BACKUP_FORMAT, BACKUP_VERSION, type Backup } from "./backup";
+
+/** Well above the limits of the forms, so that no stored text can block a backup. */
+const MAX_STORED_TEXT_LENGTH = 1000;
 
 function createIntegerSchema(min: number, max: number = Number.MAX_SAFE_INTEGER): v.GenericSchema<number> {
   return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 }
 
-function createTextSchema(maxLength: number): v.GenericSchema<string> {
-  return v.pipe(
-    v.string(),
-    v.check((value) => getTextLength(value) <= maxLength),
-  );
-}
-
 // An id becomes part of a secure storage key, which allows few characters.
 const id = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
 const amount = createIntegerSchema(1);
-const timestamp = createIntegerSchema(0, Date.parse(MAX_DATE));
+// A clock that has reset to 1970 produces negative timestamps.
+const timestamp = createIntegerSchema(Date.parse("1900-01-01"), Date.parse(MAX_DATE));
 const date = v.pipe(v.string(), v.check(isLocalDate));
-const text = createTextSchema(MAX_TEXT_LENGTH);
+const text = v.pipe(v.string(), v.maxLength(MAX_STORED_TEXT_LENGTH));
 
 const child = v.object({
   id,
-  name: createTextSchema(MAX_NAME_LENGTH),
+  name: v.pipe(text, v.nonEmpty()),
   birthYear: v.nullable(createIntegerSchema(0)),
   avatarUri: v.nullable(v.string()),
   avatarIcon: v.picklist(AVATAR_ICONS),
