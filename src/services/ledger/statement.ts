@@ -38,7 +38,12 @@ function buildCsv(context: ServiceContext, entries: LedgerEntry[]): string {
     currency,
     getStatusLabel(entry),
   ]);
-  const options = { delimiter: usesDecimalComma ? ";" : ",", escapeFormulae: FORMULA_PATTERN };
+  const options = {
+    delimiter: usesDecimalComma ? ";" : ",",
+    escapeFormulae: FORMULA_PATTERN,
+    // A spreadsheet that also splits at the other delimiter would start a cell, or a formula, inside a note.
+    quotes: fields.map((field) => field === "Note"),
+  };
   return BYTE_ORDER_MARK + unparse({ fields, data }, options);
 }
 
