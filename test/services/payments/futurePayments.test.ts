@@ -1,0 +1,148 @@
+import { runCatchUp } from "../../../src/services/catchUp";
+import { getChoreGroups } from "../../../src/services/chores/choreQueries";
+import { markChoreDone } from "../../../src/services/chores/choreWorkflow";
+import { reverseTransaction } from "../../../src/services/ledger/ledgerCommands";
+import { editAllowanceRule } from "../../../src/services/payments/allowanceRules";
+import { deleteFutureTransactions, getFuturePayments } from "../../../src/services/payments/futurePayments";
+import { createParentContext } from "../../support/contexts";
+import {
+  buildAllowanceTerms,
+  insertAllowanceRule,
+  insertChild,
+  insertChore,
+  insertTransaction,
+} from "../../support/factories";
+import { matchErrorCode } from "../../support/matchErrorCode";
+import { dumpDatabase, getBalanceMinor, getTransactionDates, getTransactions } from "../../support/queries";
+import { runCatchUpOn } from "./runCatchUpOn";
+
+/** A Monday rule of 200 has paid 11, 18 and 25 January under a clock that shows 2027-01-26. */
+async function payUnderWrongClock() {
+  const context = await createParentContext();
+  const childId = insertChild(context);
+  const ruleId = insertAllowanceRule(context, { childId });
+  runCatchUpOn(context, "2027-01-26");
+  return { context, childId, ruleId };
+}
+
+it.each([
+  ["2027-01-09", [{ transactionCount: 3, amountMinor: 600, spentMinor: 0 }]],
+  ["2027-01-10", [{ transactionCount: 2, amountMinor: 400, spentMinor: 0 }]],
+  ["2027-01-24", []],
+])("on %s reports only the payments dated after tomorrow", async (today, expectedPayments) => {
+  const { context } = await payUnderWrongClock();
+
+  runCatchUpOn(context, today);
+
+  expect(getFuturePayments(context)).toMatchObject(expectedPayments);
+});
+
+it("removes the future payments and keeps manual entries", async () => {
+  const { context, childId } = await payUnderWrongClock();
+  insertTransaction(context, { childId, amountMinor: 50 });
+  runCatchUpOn(context, "2027-01-08");
+
+  deleteFutureTransactions(context);
+
+  expect(getTransactions(context, childId)).toMatchObject([{ source: "manual" }]);
+  expect(getBalanceMinor(context, childId)).toBe(50);
+});
+
+it.each(["2027-01-08", "2027-01-10", "2027-01-11", "2027-01-12"])(
+  "pays each due date once after a repair on %s",
+  async (repairDate) => {
+    const { context, childId } = await payUnderWrongClock();
+    runCatchUpOn(context, repairDate);
+
+    deleteFutureTransactions(context);
+    runCatchUpOn(context, "2027-01-18");
+
+    expect(getTransactionDates(context, childId)).toEqual(["2027-01-11", "2027-01-18"]);
+  },
+);
+
+it("resumes a rule that was edited under the wrong clock", async () => {
+  const { context, childId, ruleId } = await payUnderWrongClock();
+  editAllowanceRule(context, ruleId, buildAllowanceTerms({ childId, amountMinor: 300 }));
+  runCatchUpOn(context, "2027-01-08");
+
+  deleteFutureTransactions(context);
+  runCatchUpOn(context, "2027-01-11");
+
+  expect(getTransactions(context, childId)).toMatchObject([{ date: "2027-01-11", amountMinor: 300 }]);
+});
+
+it("makes a chore that was scheduled under the wrong clock available today", async () => {
+  const { context, childId } = await payUnderWrongClock();
+  markChoreDone(context, insertChore(context, { childId, repeat: "daily" }));
+  runCatchUpOn(context, "2027-01-08");
+
+  deleteFutureTransactions(context);
+
+  expect(getChoreGroups(context, childId, 1).available).toMatchObject([{ availableDate: "2027-01-08" }]);
+});
+
+it("reports how much of the future payments has been spent", async () => {
+  const { context, childId } = await payUnderWrongClock();
+  insertTransaction(context, { childId, amountMinor: -150 });
+
+  runCatchUpOn(context, "2027-01-08");
+
+  expect(getFuturePayments(context)).toMatchObject([{ amountMinor: 600, spentMinor: 150 }]);
+});
+
+it("refuses the repair, and changes nothing, when the money has been spent", async () => {
+  const { context, childId } = await payUnderWrongClock();
+  insertTransaction(context, { childId, amountMinor: -1 });
+  runCatchUpOn(context, "2027-01-08");
+  const expectedDump = dumpDatabase(context);
+
+  expect(() => deleteFutureTransactions(context)).toThrow(matchErrorCode("future_payments_spent"));
+
+  expect(dumpDatabase(context)).toEqual(expectedDump);
+});
+
+it("allows the repair once a deposit covers what was spent", async () => {
+  const { context, childId } = await payUnderWrongClock();
+  insertTransaction(context, { childId, amountMinor: -150 });
+  runCatchUpOn(context, "2027-01-08");
+  insertTransaction(context, { childId, amountMinor: 150 });
+
+  deleteFutureTransactions(context);
+
+  expect(getBalanceMinor(context, childId)).toBe(0);
+});
+
+it("removes a reversed payment together with its reversal", async () => {
+  const { context, childId } = await payUnderWrongClock();
+  runCatchUpOn(context, "2027-01-08");
+  reverseTransaction(context, getTransactions(context, childId)[0]!.id);
+
+  deleteFutureTransactions(context);
+
+  expect(getTransactions(context, childId)).toEqual([]);
+});
+
+it("does not pay again a payment of today that was reversed", async () => {
+  const { context, childId } = await payUnderWrongClock();
+  runCatchUpOn(context, "2027-01-11");
+  reverseTransaction(context, getTransactions(context, childId)[0]!.id);
+
+  deleteFutureTransactions(context);
+  runCatchUp(context);
+
+  expect(getTransactions(context, childId)).toMatchObject([{ amountMinor: 200 }, { amountMinor: -200 }]);
+});
+
+it("deletes no real payment under a clock that has reset to before setup", async () => {
+  const context = await createParentContext();
+  insertAllowanceRule(context, { childId: insertChild(context) });
+  runCatchUpOn(context, "2027-06-01");
+  runCatchUpOn(context, "2020-01-01");
+  const expectedDump = dumpDatabase(context);
+
+  deleteFutureTransactions(context);
+
+  expect(getFuturePayments(context)).toEqual([]);
+  expect(dumpDatabase(context)).toEqual(expectedDump);
+});
