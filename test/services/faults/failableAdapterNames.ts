@@ -1,0 +1,7 @@
+export const FAILABLE_ADAPTER_NAMES = [
+  "secureStorage",
+  "keyValueStorage",
+  "imageStorage",
+  "fileTransfer",
+  "notifier",
+] as const;
