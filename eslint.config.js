@@ -32,13 +32,22 @@ const IMPORT_ZONES = [
 ];
 
 const HERMES_MESSAGE = "Hermes does not implement it.";
-const HERMES_MISSING_GLOBALS = ["FinalizationRegistry", "Iterator", "Temporal"].map((name) => ({
+const HERMES_MISSING_GLOBALS = [
+  "Buffer",
+  "FinalizationRegistry",
+  "Iterator",
+  "Temporal",
+  "crypto",
+  "document",
+  "localStorage",
+].map((name) => ({
   name,
   message: HERMES_MESSAGE,
 }));
 const HERMES_MISSING_PROPERTIES = [
   { property: "toSorted" },
   { property: "formatToParts" },
+  { property: "throwIfAborted" },
   { object: "Array", property: "fromAsync" },
   { object: "Map", property: "groupBy" },
   { object: "Object", property: "groupBy" },
