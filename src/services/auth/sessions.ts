@@ -5,7 +5,7 @@ import { findHousehold, updateHousehold } from "../../repositories/households";
 import { deleteStoredSession, findStoredSession, writeStoredSession } from "../../repositories/secureItems";
 import { createId, getTimestamp, type ServiceContext } from "../context";
 import { assertParent } from "./authorization";
-import { hasChildPin, verifyPin } from "./pins";
+import { getPinLength, hasChildPin, verifyPin } from "./pins";
 
 export interface LoginProfile extends ChildIdentity {
   hasPin: boolean;
@@ -85,6 +85,10 @@ export function resumeSession(context: ServiceContext): Session | null {
   const household = findHousehold(context.database);
   const storedSession = findStoredSession(secureStorage);
   if (storedSession === null || storedSession.id !== household?.sessionId) return null;
+  // Without a readable PIN hash, the parent area opens only through PIN recovery.
+  if (storedSession.session.role === "parent" && getPinLength(context, PARENT_PROFILE_ID) === null) {
+    return null;
+  }
   try {
     // Each deadline is used once: setting the clock back cannot revive an expired session.
     writeStoredSession(secureStorage, { ...storedSession, expiresAt: null });
