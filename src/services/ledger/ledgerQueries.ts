@@ -32,8 +32,10 @@ export function getLedgerPage(
 ): LedgerPage {
   assertOwnerOrParent(context.session, childId);
   const child = getChild(context.database, childId);
-  const entries = listLedgerEntries(context.database, child, filter, cursor, LEDGER_PAGE_SIZE);
-  return { entries, nextCursor: entries[LEDGER_PAGE_SIZE - 1] ?? null };
+  const rows = listLedgerEntries(context.database, child, filter, cursor, LEDGER_PAGE_SIZE + 1);
+  const entries = rows.slice(0, LEDGER_PAGE_SIZE);
+  const hasNextPage = rows.length > entries.length;
+  return { entries, nextCursor: hasNextPage ? (entries.at(-1) ?? null) : null };
 }
 
 export function getRecentEntries(context: ServiceContext, childId: string): LedgerEntry[] {
