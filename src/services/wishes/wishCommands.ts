@@ -54,7 +54,8 @@ export function removeWishItem(context: ServiceContext, wishItemId: string): voi
   const { childId } = getWishItem(database, wishItemId);
   assertOwnerOrParent(context.session, childId);
   runInTransaction(context, () => {
-    updateWishItem(database, wishItemId, { status: "removed", imageUri: null });
+    // A stored price, although hidden, could make a currency change keep the old fraction digits.
+    updateWishItem(database, wishItemId, { status: "removed", imageUri: null, priceMinor: null });
     const request = listPendingRequestsOfChild(database, childId).find(
       (pending) => pending.wishItemId === wishItemId,
     );
