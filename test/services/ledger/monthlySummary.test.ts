@@ -1,0 +1,71 @@
+import { reverseTransaction } from "../../../src/services/ledger/ledgerCommands";
+import { getMonthlySummaries, getMonthlySummary } from "../../../src/services/ledger/ledgerQueries";
+import { createParentContext, type TestContext } from "../../support/contexts";
+import { insertChild, insertTransaction } from "../../support/factories";
+
+let context: TestContext;
+let childId: string;
+
+beforeEach(async () => {
+  context = await createParentContext();
+  childId = insertChild(context);
+});
+
+it("sums income by category, spending and the share saved", () => {
+  insertTransaction(context, { childId, category: "allowance", amountMinor: 200 });
+  insertTransaction(context, { childId, category: "allowance", amountMinor: 200 });
+  insertTransaction(context, { childId, category: "gift", amountMinor: 600 });
+  insertTransaction(context, { childId, category: "spending", amountMinor: -250 });
+
+  expect(getMonthlySummary(context, childId, "2027-01")).toEqual({
+    month: "2027-01",
+    incomeByCategory: [
+      { category: "gift", amountMinor: 600 },
+      { category: "allowance", amountMinor: 400 },
+    ],
+    incomeMinor: 1000,
+    spentMinor: 250,
+    savedRatio: 0.75,
+  });
+});
+
+it("leaves out a reversed transaction and its reversal in a later month", () => {
+  const transactionId = insertTransaction(context, { childId, amountMinor: 5000 });
+  context.adapters.clock.setDate("2027-02-01");
+
+  reverseTransaction(context, transactionId);
+
+  expect(getMonthlySummaries(context, childId, 6)).toMatchObject([
+    { month: "2027-02", incomeMinor: 0, spentMinor: 0, savedRatio: null },
+    { month: "2027-01", incomeMinor: 0, spentMinor: 0, savedRatio: null },
+  ]);
+});
+
+it("counts a negative correction as less income, not as spending", () => {
+  insertTransaction(context, { childId, category: "gift", amountMinor: 500 });
+  insertTransaction(context, { childId, category: "correction", amountMinor: -200 });
+
+  expect(getMonthlySummary(context, childId, "2027-01")).toMatchObject({ incomeMinor: 300, spentMinor: 0 });
+});
+
+it("reports a share of zero when spending exceeds the month's income", () => {
+  context.adapters.clock.setDate("2027-01-31");
+  insertTransaction(context, { childId, amountMinor: 1000 });
+  context.adapters.clock.setDate("2027-02-01");
+  insertTransaction(context, { childId, amountMinor: 100 });
+  insertTransaction(context, { childId, amountMinor: -900 });
+
+  expect(getMonthlySummary(context, childId, "2027-02")).toMatchObject({ incomeMinor: 100, savedRatio: 0 });
+});
+
+it("lists at most `limit` months, newest first", () => {
+  context.adapters.clock.setDate("2026-03-01");
+  insertTransaction(context, { childId });
+  context.adapters.clock.setDate("2027-01-31");
+
+  expect(getMonthlySummaries(context, childId, 3).map((summary) => summary.month)).toEqual([
+    "2027-01",
+    "2026-12",
+    "2026-11",
+  ]);
+});
