@@ -1,6 +1,5 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
-import { env } from "node:process";
 import { defineConfig } from "@playwright/test";
 
 const PREVIEW_PORT = 8082;
@@ -8,7 +7,8 @@ const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome", "chrome.exe"];
 
 function findChromium(): string {
-  const executablePath = (env.PATH ?? "")
+  const searchPath: string = process.env.PATH ?? "";
+  const executablePath = searchPath
     .split(path.delimiter)
     .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
     .find((candidatePath) => existsSync(candidatePath));

@@ -12,6 +12,18 @@ body {
   display: flex;
 }
 
+/* Shown while a scenario is seeded, before the app mounts. */
+#root:not(:has(> *)) {
+  align-items: center;
+  justify-content: center;
+  color: #8c88a8;
+  font: 16px sans-serif;
+}
+
+#root:empty::before {
+  content: "Loading…";
+}
+
 /*
  * A desktop browser's env(safe-area-inset-*) values are 0 and cannot be set, so these rules give a phone's
  * insets to the element that measures them.

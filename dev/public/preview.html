@@ -7,7 +7,7 @@
     <link rel="icon" href="data:," />
   </head>
   <body>
-    <div id="root">Building the preview…</div>
+    <div id="root">Loading…</div>
     <script src="/dev/index.bundle?platform=web&dev=true" defer></script>
   </body>
 </html>
