@@ -31,6 +31,11 @@ export function toMinorUnits(wholeUnits: number, fractionDigits: number): number
   return wholeUnits * 10 ** fractionDigits;
 }
 
+/** A typical pocket-money coin: one whole unit, or a hundred in a currency without fraction digits. */
+export function getCoinMinor(fractionDigits: number): number {
+  return fractionDigits === 0 ? 100 : toMinorUnits(1, fractionDigits);
+}
+
 /**
  * Converts an ungrouped decimal with either separator to minor units, without a float.
  * Returns null when `text` is not such a number or would need rounding.

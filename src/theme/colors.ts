@@ -19,6 +19,8 @@ export interface Theme {
     placeholder: string;
     onGradient: string;
     insetOnGradient: string;
+    /** The start of the teen view's card gradient. */
+    darkCard: string;
     badge: string;
     backdrop: string;
     topWash: string;
@@ -51,7 +53,23 @@ const GRADIENTS: Theme["gradients"] = {
   gold: ["#FFC83D", "#FFDD7A"],
 };
 
-const SHARED_COLORS = { onGradient: "#FFFFFF", insetOnGradient: "#120E2838", badge: "#D12A69" };
+/** Chart bars, the same in both themes. */
+export const CHART_COLORS: Record<Tone, string> = {
+  violet: "#8457F2",
+  mint: "#1FB984",
+  gold: "#F5B01E",
+  pink: "#EE5C9A",
+  blue: "#4589F5",
+  error: "#E5554A",
+  neutral: "#9793B5",
+};
+
+const SHARED_COLORS = {
+  onGradient: "#FFFFFF",
+  insetOnGradient: "#120E2838",
+  darkCard: "#14112B",
+  badge: "#D12A69",
+};
 
 export const LIGHT_THEME: Theme = {
   isDark: false,

@@ -1,3 +1,9 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useCompactLayout } from "../../hooks/useCompactLayout";
+import { SPACING } from "../../theme/layout";
+import { Button, type ButtonAction } from "./Button";
+
 interface ButtonPairProps {
   primary: ButtonAction;
   secondary: ButtonAction;

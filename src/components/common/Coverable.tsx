@@ -1,3 +1,6 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
 /** Hides `children` from screen readers while the full-screen `overlay` is present. */
 export function Coverable({ children, overlay }: { children: ReactNode; overlay: ReactNode }): ReactElement {
   return (

@@ -1,21 +1,24 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useCompactLayout } from "../../hooks/useCompactLayout";
 import { SPACING } from "../../theme/layout";
+import { EmptyArtwork, type EmptySubject } from "../artwork/EmptyArtwork";
 import { AppText } from "./AppText";
 import { Button, type ButtonAction } from "./Button";
 
 interface EmptyStateProps {
-  artwork: ReactNode;
+  subject: EmptySubject;
   title: string;
   message?: string;
   action?: ButtonAction;
 }
 
-export function EmptyState({ artwork, title, message, action }: EmptyStateProps): ReactElement {
+export function EmptyState({ subject, title, message, action }: EmptyStateProps): ReactElement {
+  const { isShort } = useCompactLayout();
   return (
     <View style={styles.container}>
       <View aria-hidden style={styles.artwork}>
-        {artwork}
+        <EmptyArtwork subject={subject} size={isShort ? 132 : 220} />
       </View>
       <AppText role="heading" variant="title" align="center">
         {title}

@@ -1,3 +1,5 @@
+import { Component, type ReactNode } from "react";
+
 interface ErrorBoundaryProps {
   children: ReactNode;
   renderFallback(error: unknown): ReactNode;

@@ -1,3 +1,7 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
+import { SPACING } from "../../theme/layout";
+
 interface FlexProps extends ViewProps {
   gap?: keyof typeof SPACING | "none";
   /** Takes the free space of the parent. */

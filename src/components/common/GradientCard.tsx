@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { ChildColor } from "../../domain/child";
-import { getGlowShadow } from "../../theme/colors";
+import { getGlowShadow, type Gradient } from "../../theme/colors";
 import { RADII, SPACING } from "../../theme/layout";
 import { useTheme } from "../../theme/useTheme";
 import { GradientFill } from "./GradientFill";
@@ -13,16 +13,20 @@ const GLOW_ELLIPSE = { cx: 82, cy: 60, rx: 42, ry: 90 };
 interface GradientCardProps extends SurfaceProps {
   /** The brand gradient when absent. */
   childColor?: ChildColor;
+  /** Starts the gradient from near black, for the teen view. */
+  isDark?: boolean;
 }
 
 export function GradientCard({
   childColor,
+  isDark,
   children,
   style,
   ...surfaceProps
 }: GradientCardProps): ReactElement {
   const { colors, childColors, gradients } = useTheme();
-  const gradient = childColor ? childColors[childColor].gradient : gradients.brand;
+  const baseGradient = childColor ? childColors[childColor].gradient : gradients.brand;
+  const gradient: Gradient = isDark ? [colors.darkCard, baseGradient[0]] : baseGradient;
   const fillStyle = { backgroundColor: gradient[0], boxShadow: getGlowShadow(gradient) };
   return (
     <Surface style={[styles.card, fillStyle, style]} {...surfaceProps}>

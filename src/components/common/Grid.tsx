@@ -1,4 +1,6 @@
-import { Children } from "react";
+import { Children, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View, type ViewStyle } from "react-native";
+import { SPACING } from "../../theme/layout";
 
 export function Grid({ columnCount, children }: { columnCount: number; children: ReactNode }): ReactElement {
   // Rounding down keeps the sum of the widths within one line.

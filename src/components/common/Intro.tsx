@@ -1,3 +1,10 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useCompactLayout } from "../../hooks/useCompactLayout";
+import { SPACING } from "../../theme/layout";
+import { AppText } from "./AppText";
+import { Column } from "./Flex";
+
 interface IntroProps {
   artwork?: ReactNode;
   title: string;

@@ -1,3 +1,9 @@
+import type { ReactElement } from "react";
+import type { Tone } from "../../theme/colors";
+import type { IconName } from "./Icon";
+import { IconTile } from "./IconTile";
+import { ListRow } from "./ListRow";
+
 interface LinkRowProps {
   icon: IconName;
   tone: Tone;

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { ForegroundColor } from "../../theme/colors";
 import { MIN_TOUCH_SIZE, SPACING } from "../../theme/layout";
+import type { TextVariant } from "../../theme/typography";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Surface, type SurfaceProps } from "./Surface";
@@ -13,6 +14,7 @@ const MIN_TEXT_WIDTH = 80;
 interface ListRowProps extends Pick<SurfaceProps, "onPress" | "accessibilityLabel"> {
   title: string;
   titleColor?: ForegroundColor;
+  titleVariant?: TextVariant;
   subtitle?: string;
   leading?: ReactNode;
   /** Static content inside the pressable area, such as an amount. */
@@ -25,6 +27,7 @@ interface ListRowProps extends Pick<SurfaceProps, "onPress" | "accessibilityLabe
 export function ListRow({
   title,
   titleColor,
+  titleVariant = "bodyStrong",
   subtitle,
   leading,
   trailing,
@@ -39,7 +42,7 @@ export function ListRow({
         {leading}
         <View style={styles.body}>
           <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-            <AppText variant="bodyStrong" color={titleColor}>
+            <AppText variant={titleVariant} color={titleColor}>
               {title}
             </AppText>
             {subtitle ? (

@@ -1,3 +1,8 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { useTheme } from "../../theme/useTheme";
+import { Piggy } from "../artwork/Piggy";
+
 export function PrivacyCover(): ReactElement {
   const { colors } = useTheme();
   return (

@@ -1,3 +1,9 @@
+import type { ReactElement } from "react";
+import type { ButtonAction } from "./Button";
+import { Card } from "./Card";
+import { Column } from "./Flex";
+import { SectionHeader } from "./SectionHeader";
+
 interface SectionProps {
   title: string;
   action?: ButtonAction;

@@ -1,3 +1,9 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { Piggy } from "../artwork/Piggy";
+import { AppText } from "./AppText";
+import { Row } from "./Flex";
+
 export function Wordmark(): ReactElement {
   return (
     <Row gap="sm" style={styles.wordmark}>

@@ -3,15 +3,10 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { useFormatter } from "../../hooks/useFormatter";
 import { AmountText } from "../common/AmountText";
 import { AppText } from "../common/AppText";
-import { Button } from "../common/Button";
 import { Icon } from "../common/Icon";
-import { Sheet } from "../common/Sheet";
-import { AmountDisplay } from "./AmountDisplay";
-import { AmountPresets } from "./AmountPresets";
+import { AmountSheet } from "./AmountSheet";
 import { Field, type FieldProps } from "./Field";
 import { FieldBox } from "./FieldBox";
-import { Keypad } from "./Keypad";
-import { useAmountInput } from "./useAmountInput";
 
 interface AmountFieldProps extends FieldProps {
   amountMinor: number | null;
@@ -62,28 +57,6 @@ export function AmountField({
         <AmountSheet title={fieldProps.label} initialAmountMinor={amountMinor} onClose={closeSheet} />
       )}
     </Field>
-  );
-}
-
-interface AmountSheetProps {
-  title: string;
-  initialAmountMinor: number | null;
-  onClose(amountMinor: number | null): void;
-}
-
-function AmountSheet({ title, initialAmountMinor, onClose }: AmountSheetProps): ReactElement {
-  const { input, amountMinor, hasDecimalKey, pressKey, setAmountMinor } = useAmountInput(initialAmountMinor);
-
-  function submitAmount(): void {
-    onClose(amountMinor);
-  }
-
-  return (
-    <Sheet title={title} footer={<Button label="Done" onPress={submitAmount} />} onClose={submitAmount}>
-      <AmountDisplay input={input} />
-      <AmountPresets onSelect={setAmountMinor} />
-      <Keypad hasDecimalKey={hasDecimalKey} onKeyPress={pressKey} />
-    </Sheet>
   );
 }
 

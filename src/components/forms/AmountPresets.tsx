@@ -1,17 +1,15 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { toMinorUnits } from "../../domain/money";
+import { getCoinMinor } from "../../domain/money";
 import { useFormatter } from "../../hooks/useFormatter";
 import { SPACING } from "../../theme/layout";
 import { Button } from "../common/Button";
 
-const PRESET_UNITS = [1, 2, 5, 10];
-const ZERO_DECIMAL_PRESET_UNITS = [100, 200, 500, 1000];
+const PRESET_COIN_COUNTS = [1, 2, 5, 10];
 
 export function AmountPresets({ onSelect }: { onSelect(amountMinor: number): void }): ReactElement {
   const { currency, formatShortMoney } = useFormatter();
-  const presetUnits = currency.fractionDigits === 0 ? ZERO_DECIMAL_PRESET_UNITS : PRESET_UNITS;
-  const amountsMinor = presetUnits.map((units) => toMinorUnits(units, currency.fractionDigits));
+  const amountsMinor = PRESET_COIN_COUNTS.map((count) => count * getCoinMinor(currency.fractionDigits));
   return (
     <View style={styles.row}>
       {amountsMinor.map((amountMinor) => (

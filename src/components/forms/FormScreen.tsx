@@ -1,3 +1,14 @@
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { ScrollView, type StyleProp, type ViewStyle } from "react-native";
+import type { DiscardGuard } from "../../hooks/useDiscardGuard";
+import { getFieldError, type UserError } from "../../text/errorMessages";
+import { Button, type ButtonAction } from "../common/Button";
+import { ConfirmSheet } from "../common/ConfirmSheet";
+import { IconButton } from "../common/IconButton";
+import { Screen } from "../common/Screen";
+import { StackHeader } from "../common/StackHeader";
+import { FieldError } from "./FieldError";
+
 interface FormScreenProps {
   title: string;
   children: ReactNode;
@@ -8,9 +19,20 @@ interface FormScreenProps {
   /** Pinned above the submit button. */
   footer?: ReactNode;
   deleteAction?: ButtonAction;
+  contentStyle?: StyleProp<ViewStyle>;
 }
 
-export function FormScreen({ title, children, guard, error, submitLabel, onSubmit, footer, deleteAction }: FormScreenProps): ReactElement {
+export function FormScreen({
+  title,
+  children,
+  guard,
+  error,
+  submitLabel,
+  onSubmit,
+  footer,
+  deleteAction,
+  contentStyle,
+}: FormScreenProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
 
   // The fields that can be invalid come first in every form.
@@ -24,7 +46,10 @@ export function FormScreen({ title, children, guard, error, submitLabel, onSubmi
   return (
     <Screen
       scrollRef={scrollRef}
-      header={<StackHeader title={title} backVariant="close" trailing={deleteButton} onBack={guard.requestClose} />}
+      contentStyle={contentStyle}
+      header={
+        <StackHeader title={title} backVariant="close" trailing={deleteButton} onBack={guard.requestClose} />
+      }
       footer={
         <>
           <FieldError message={getFieldError(error)} isCentered />

@@ -1,3 +1,9 @@
+import type { ReactElement } from "react";
+import { usePhotoImport } from "../../hooks/usePhotoImport";
+import { Button } from "../common/Button";
+import { Column } from "../common/Flex";
+import { FieldError } from "./FieldError";
+
 interface PhotoButtonProps {
   hasPhoto: boolean;
   onImported(fileName: string): void;

@@ -1,0 +1,98 @@
+import { useMemo, useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import type { ChildColor } from "../../domain/child";
+import type { BalancePoint } from "../../domain/transaction";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useFormatter } from "../../hooks/useFormatter";
+import type { SavingsProjection } from "../../services/wishes/wishQueries";
+import type { Formatter } from "../../text/createFormatter";
+import { AppText } from "../common/AppText";
+import { Column, Row } from "../common/Flex";
+import { CHART_HEIGHT, computeChartGeometry, findNearestPoint } from "./chartGeometry";
+import { SavingsPlot } from "./SavingsPlot";
+
+const PAN_THRESHOLD = 8;
+
+interface SavingsChartProps {
+  /** Not empty. */
+  points: BalancePoint[];
+  projection: SavingsProjection | null;
+  childColor: ChildColor;
+}
+
+function describePoint({ date, balanceMinor }: BalancePoint, formatter: Formatter): string {
+  const suffix = date > formatter.today ? " expected" : "";
+  return `${formatter.formatRelativeDate(date)}: ${formatter.formatMoney(balanceMinor)}${suffix}`;
+}
+
+/** A touch reads out the nearest date and balance. */
+export function SavingsChart({ points, projection, childColor }: SavingsChartProps): ReactElement {
+  const formatter = useFormatter();
+  const [width, setWidth] = useState(0);
+  const [touchX, setTouchX] = useState<number | null>(null);
+  const geometry = computeChartGeometry(points, projection?.points ?? [], width);
+  const selectedPoint =
+    touchX === null ? null : findNearestPoint([...geometry.history, ...geometry.projection], touchX);
+  const readout = selectedPoint && describePoint(selectedPoint, formatter);
+  useAnnouncement(readout);
+
+  const gesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .activeOffsetX([-PAN_THRESHOLD, PAN_THRESHOLD])
+        .failOffsetY([-PAN_THRESHOLD, PAN_THRESHOLD])
+        .onBegin(({ x }) => setTouchX(x))
+        .onUpdate(({ x }) => setTouchX(x)),
+    [],
+  );
+
+  const axisPoints = [...points.slice(0, 1), ...points.slice(-1), ...(projection?.points.slice(-1) ?? [])];
+  const description = axisPoints.map((point) => describePoint(point, formatter)).join(". ");
+  const hint = projection
+    ? `Dashed line: on the way to ${projection.wishItem.title}`
+    : "Touch the chart to see any day";
+  return (
+    <Column gap="xs">
+      <AppText
+        variant={readout ? "captionStrong" : "caption"}
+        color={readout ? "text" : "muted"}
+        numberOfLines={1}
+      >
+        {readout ?? hint}
+      </AppText>
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="img"
+          aria-label={`Savings chart. ${description}`}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          style={styles.plot}
+        >
+          {width > 0 && (
+            <SavingsPlot {...geometry} width={width} childColor={childColor} selectedPoint={selectedPoint} />
+          )}
+        </View>
+      </GestureDetector>
+      <Row gap="sm" aria-hidden>
+        {axisPoints.map(({ date }, index) => (
+          <AppText
+            key={index}
+            variant="micro"
+            color="muted"
+            style={[styles.startLabel, undefined, styles.goalLabel][index]}
+          >
+            {formatter.formatRelativeDate(date)}
+          </AppText>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { height: CHART_HEIGHT },
+  startLabel: { flex: 1 },
+  goalLabel: { minWidth: "22%", textAlign: "right" },
+});

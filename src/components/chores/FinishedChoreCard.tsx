@@ -1,0 +1,48 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import type { DeclineTarget } from "../../hooks/useDecline";
+import { useFormatter } from "../../hooks/useFormatter";
+import type { FinishedChore } from "../../services/requests/requestQueries";
+import { describeChoreDate } from "../../text/choreLabels";
+import { SPACING } from "../../theme/layout";
+import { AmountText } from "../common/AmountText";
+import { Card } from "../common/Card";
+import { DecisionButtons } from "../requests/DecisionButtons";
+import { ChoreRow } from "./ChoreRow";
+
+interface FinishedChoreCardProps extends FinishedChore {
+  onApprove(): void;
+  onDecline(target: DeclineTarget): void;
+}
+
+export function FinishedChoreCard({
+  chore,
+  child,
+  onApprove,
+  onDecline,
+}: FinishedChoreCardProps): ReactElement {
+  const formatter = useFormatter();
+  const balanceAfter = formatter.formatMoney(child.balanceMinor + chore.rewardMinor);
+  return (
+    <Card style={styles.card}>
+      <ChoreRow
+        chore={chore}
+        child={child}
+        subtitle={`${child.name} · ${describeChoreDate(chore, formatter)}\nMakes ${balanceAfter} in the pot`}
+      >
+        <AmountText variant="heading" color="mint">
+          {formatter.formatSignedMoney(chore.rewardMinor)}
+        </AmountText>
+      </ChoreRow>
+      <DecisionButtons
+        title={chore.title}
+        onApprove={onApprove}
+        onDecline={() => onDecline({ id: chore.id, title: chore.title, childName: child.name })}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,48 @@
+import { memo, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { isReversible, type LedgerEntry } from "../../domain/transaction";
+import { useCompactLayout } from "../../hooks/useCompactLayout";
+import { useFormatter } from "../../hooks/useFormatter";
+import { CATEGORY_LABELS, getTransactionTitle } from "../../text/transactionLabels";
+import { AmountText } from "../common/AmountText";
+import { ListRow } from "../common/ListRow";
+import { EntryIcon } from "./EntryIcon";
+
+interface LedgerRowProps {
+  entry: LedgerEntry;
+  onSelect(entry: LedgerEntry): void;
+}
+
+export const LedgerRow = memo(function LedgerRow({ entry, onSelect }: LedgerRowProps): ReactElement {
+  const { formatMoney, formatSignedMoney, formatRelativeDate } = useFormatter();
+  const { isNarrow } = useCompactLayout();
+  const kindLabel = entry.isReversed ? "Undone" : CATEGORY_LABELS[entry.category];
+  const effectiveColor = entry.amountMinor > 0 ? "mint" : "text";
+  return (
+    <ListRow
+      title={getTransactionTitle(entry)}
+      titleColor={isReversible(entry) ? "text" : "muted"}
+      subtitle={`${kindLabel} · ${formatRelativeDate(entry.date)}`}
+      leading={<EntryIcon entry={entry} size={isNarrow ? 32 : 44} />}
+      trailing={
+        <>
+          <AmountText
+            align="right"
+            color={isReversible(entry) ? effectiveColor : "muted"}
+            style={entry.isReversed && styles.reversed}
+          >
+            {formatSignedMoney(entry.amountMinor)}
+          </AmountText>
+          <AmountText variant="caption" color="muted" align="right">
+            {formatMoney(entry.balanceAfterMinor)}
+          </AmountText>
+        </>
+      }
+      onPress={() => onSelect(entry)}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  reversed: { textDecorationLine: "line-through" },
+});

@@ -1,0 +1,68 @@
+import { useRef, useState } from "react";
+import type { ServiceContext } from "../services/context";
+import { toUserError, type UserError } from "../text/errorMessages";
+import { useAdapters } from "./useAdapters";
+import { AppStoreContext } from "./useAppStore";
+import { useRequiredContext } from "./useRequiredContext";
+import { useToast } from "./useToast";
+
+/** The second tap of a double tap arrives within this interval, possibly on the row that took the first one's position. */
+const DOUBLE_TAP_INTERVAL_MS = 350;
+/** Lets the progress indicator paint before a slow command blocks the JavaScript thread. */
+const PROGRESS_PAINT_DELAY_MS = 50;
+
+interface CommandOptions<Result> {
+  onSuccess?(result: Result): void;
+  onError?(error: UserError): void;
+  /** Bulk work: `isRunning` is true meanwhile, so that the screen can show progress. */
+  isSlow?: boolean;
+  /** Turns the double-tap guard off, for a command that only stores its arguments. */
+  isRepeatable?: boolean;
+}
+
+export interface Command<Args extends unknown[]> {
+  run(...args: Args): Promise<void>;
+  isRunning: boolean;
+  /** The error of the last run. One that belongs to no field also appears as a toast. */
+  error: UserError | null;
+  clearError(): void;
+}
+
+export function useCommand<Args extends unknown[], Result>(
+  command: (context: ServiceContext, ...args: Args) => Result | Promise<Result>,
+  { onSuccess, onError, isSlow = false, isRepeatable = false }: CommandOptions<Result> = {},
+): Command<Args> {
+  const store = useRequiredContext(AppStoreContext);
+  const { haptics } = useAdapters();
+  const { showToast } = useToast();
+  const [error, setError] = useState<UserError | null>(null);
+  const [isRunning, setIsRunning] = useState(false);
+  const blockedUntil = useRef(0);
+
+  function reportError(userError: UserError): void {
+    setError(userError);
+    haptics.playPattern("error");
+    if (!userError.field) showToast(userError.message, "error");
+    onError?.(userError);
+  }
+
+  async function run(...args: Args): Promise<void> {
+    if (!isRepeatable && performance.now() < blockedUntil.current) return;
+    blockedUntil.current = Infinity;
+    setIsRunning(isSlow);
+    try {
+      if (isSlow) await new Promise((resolve) => setTimeout(resolve, PROGRESS_PAINT_DELAY_MS));
+      const result = await command(store.getState().context, ...args);
+      blockedUntil.current = performance.now() + DOUBLE_TAP_INTERVAL_MS;
+      setError(null);
+      store.getState().invalidateQueries();
+      onSuccess?.(result);
+    } catch (cause) {
+      blockedUntil.current = 0;
+      reportError(toUserError(cause));
+    }
+    setIsRunning(false);
+  }
+
+  return { run, isRunning, error, clearError: () => setError(null) };
+}

@@ -1,0 +1,27 @@
+import { useCallback, useEffect, useState } from "react";
+import type { Adapters } from "../adapters/Adapters";
+import { openServiceContext } from "../services/household/startup";
+import { createAppStore, type AppStore } from "../stores/appStore";
+
+type StartupState =
+  { status: "loading" } | { status: "failed"; error: unknown } | { status: "ready"; store: AppStore };
+
+interface Startup {
+  state: StartupState;
+  restart(): void;
+}
+
+export function useStartup(adapters: Adapters): Startup {
+  const [state, setState] = useState<StartupState>({ status: "loading" });
+  const restart = useCallback(() => setState({ status: "loading" }), []);
+
+  useEffect(() => {
+    if (state.status !== "loading") return;
+    openServiceContext(adapters).then(
+      (context) => setState({ status: "ready", store: createAppStore(context, restart) }),
+      (error: unknown) => setState({ status: "failed", error }),
+    );
+  }, [adapters, restart, state.status]);
+
+  return { state, restart };
+}
