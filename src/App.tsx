@@ -1,0 +1,42 @@
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import type { ReactElement } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { ErrorBoundary } from "./components/common/ErrorBoundary";
+import { AdaptersContext, type AppAdapters } from "./hooks/useAdapters";
+import { AppStoreContext } from "./hooks/useAppStore";
+import { useSplashScreen } from "./hooks/useSplashScreen";
+import { useStartup } from "./hooks/useStartup";
+import { AppShell } from "./navigation/AppShell";
+import { ErrorScreen } from "./screens/ErrorScreen/ErrorScreen";
+import { FONT_ASSETS } from "./theme/fontAssets";
+
+export function App({ adapters }: { adapters: AppAdapters }): ReactElement {
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const { state, restart } = useStartup(adapters);
+  const isReady = state.status !== "loading" && (areFontsLoaded || fontError !== null);
+  useSplashScreen(isReady);
+
+  function renderError(error: unknown): ReactElement {
+    return <ErrorScreen error={error} onRetry={restart} />;
+  }
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <AdaptersContext value={adapters}>
+          <StatusBar style="auto" />
+          {isReady && state.status === "failed" && renderError(state.error)}
+          {isReady && state.status === "ready" && (
+            <ErrorBoundary renderFallback={renderError}>
+              <AppStoreContext value={state.store}>
+                <AppShell />
+              </AppStoreContext>
+            </ErrorBoundary>
+          )}
+        </AdaptersContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,43 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useAppStore } from "../hooks/useAppStore";
+import { RecoveryCodeStep } from "../screens/shared/RecoveryCodeStep";
+import { hasHousehold } from "../services/household/setup";
+import { useTheme } from "../theme/useTheme";
+import { ChildNavigator } from "./ChildNavigator";
+import { LoginNavigator } from "./LoginNavigator";
+import { ParentNavigator } from "./ParentNavigator";
+import { SetupNavigator } from "./SetupNavigator";
+
+const ADD_FIRST_CHILD_STATE = { routes: [{ name: "Tabs" }, { name: "ChildForm", params: {} }] };
+
+export function RootNavigator(): ReactElement {
+  const { isDark, colors } = useTheme();
+  const session = useAppStore((state) => state.context.session);
+  const isSetUp = useAppStore(({ context }) => context.session !== null || hasHousehold(context));
+  const issuedRecoveryCode = useAppStore((state) => state.issuedRecoveryCode);
+  const dismissRecoveryCode = useAppStore((state) => state.dismissRecoveryCode);
+  const isNewHousehold = useAppStore((state) => state.isNewHousehold);
+
+  if (issuedRecoveryCode !== null) {
+    return <RecoveryCodeStep recoveryCode={issuedRecoveryCode} onDone={dismissRecoveryCode} />;
+  }
+
+  // Each role has its own navigator, so a change of session discards the history and no other role's route exists.
+  function renderNavigator(): ReactElement {
+    if (session === null) return isSetUp ? <LoginNavigator /> : <SetupNavigator />;
+    if (session.role === "parent") return <ParentNavigator />;
+    return <ChildNavigator childId={session.childId} />;
+  }
+
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      key={JSON.stringify(session)}
+      initialState={isNewHousehold ? ADD_FIRST_CHILD_STATE : undefined}
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+    >
+      {renderNavigator()}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,14 @@
+import { useState, type ReactElement } from "react";
+import { useCloseWithToast } from "../../hooks/useCloseWithToast";
+import { useCommand } from "../../hooks/useCommand";
+import { changeParentPin } from "../../services/auth/pins";
+import { ChoosePinStep } from "../shared/ChoosePinStep";
+import { VerifyPinStep } from "../shared/VerifyPinStep";
+
+export function ChangePinScreen(): ReactElement {
+  const [currentPin, setCurrentPin] = useState<string | null>(null);
+  const change = useCommand(changeParentPin, { onSuccess: useCloseWithToast("PIN changed") });
+
+  if (currentPin === null) return <VerifyPinStep title="Enter current PIN" onVerified={setCurrentPin} />;
+  return <ChoosePinStep title="Choose a new PIN" onChosen={(newPin) => change.run(currentPin, newPin)} />;
+}

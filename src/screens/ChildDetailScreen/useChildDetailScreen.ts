@@ -1,0 +1,32 @@
+import { EMPTY_LEDGER_FILTER } from "../../domain/transaction";
+import { useAppStore } from "../../hooks/useAppStore";
+import { useCommand } from "../../hooks/useCommand";
+import { useEntrySelection, type EntrySelection } from "../../hooks/useEntrySelection";
+import { usePagedLedger, type PagedLedger } from "../../hooks/usePagedLedger";
+import { useQuery } from "../../hooks/useQuery";
+import { useSavingsHistory, type SavingsHistory } from "../../hooks/useSavingsHistory";
+import { switchToChildSession } from "../../services/auth/sessions";
+import { getChildOverview, type ChildOverview } from "../../services/children/childQueries";
+import { getActiveWishes, type ActiveWish } from "../../services/wishes/wishQueries";
+
+interface ChildDetailScreenState {
+  overview: ChildOverview;
+  history: SavingsHistory;
+  wishes: ActiveWish[];
+  ledger: PagedLedger;
+  selection: EntrySelection;
+  switchToChild(): void;
+}
+
+export function useChildDetailScreen(childId: string): ChildDetailScreenState {
+  const setSession = useAppStore((state) => state.setSession);
+  const sessionSwitch = useCommand(switchToChildSession, { onSuccess: setSession });
+  return {
+    overview: useQuery(getChildOverview, childId),
+    history: useSavingsHistory(childId),
+    wishes: useQuery(getActiveWishes, childId),
+    ledger: usePagedLedger(childId, EMPTY_LEDGER_FILTER),
+    selection: useEntrySelection(),
+    switchToChild: () => sessionSwitch.run(childId),
+  };
+}

@@ -1,0 +1,41 @@
+import { StackActions } from "@react-navigation/native";
+import { useState, type ReactElement } from "react";
+import { ConfirmSheet } from "../../components/common/ConfirmSheet";
+import { TextField } from "../../components/forms/TextField";
+import type { Child } from "../../domain/child";
+import { useCommand } from "../../hooks/useCommand";
+import type { DiscardGuard } from "../../hooks/useDiscardGuard";
+import { removeChild } from "../../services/children/childCommands";
+
+interface DeleteChildSheetProps {
+  child: Child;
+  guard: DiscardGuard;
+  onClose(): void;
+}
+
+export function DeleteChildSheet({ child, guard, onClose }: DeleteChildSheetProps): ReactElement {
+  const [typedName, setTypedName] = useState("");
+  const removal = useCommand(removeChild, {
+    isSlow: true,
+    onSuccess: () => guard.leaveForm(StackActions.popToTop()),
+  });
+  return (
+    <ConfirmSheet
+      title="Delete this child?"
+      message="Their ledger, allowance, chores, wishlist, requests and badges go too. This can't be undone."
+      confirmLabel="Delete for good"
+      isDestructive
+      isLoading={removal.isRunning}
+      error={removal.error?.message}
+      onConfirm={() => removal.run(child.id, typedName)}
+      onClose={onClose}
+    >
+      <TextField
+        label={`Type “${child.name}” to confirm`}
+        autoCorrect={false}
+        value={typedName}
+        onChangeText={setTypedName}
+      />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ComponentType, ReactElement } from "react";
+import { AccountCard } from "../../components/children/AccountCard";
+import { CoinPileCard } from "../../components/children/CoinPileCard";
+import { PotCard } from "../../components/children/PotCard";
+import { Entrance } from "../../components/common/Entrance";
+import { Column } from "../../components/common/Flex";
+import { Screen } from "../../components/common/Screen";
+import { PaymentSummaryBanner } from "../../components/ledger/PaymentSummaryBanner";
+import type { AgeView } from "../../domain/child";
+import { usePaymentSummary } from "../../hooks/usePaymentSummary";
+import { useQuery } from "../../hooks/useQuery";
+import type { ScreenProps } from "../../navigation/routes";
+import { getChildOverview, type ChildOverview } from "../../services/children/childQueries";
+import { ChoreTilesSection, GoalSection, ShortcutsSection } from "./actionSections";
+import { ChildHomeHeader } from "./ChildHomeHeader";
+import { HistorySection, MonthSection, RecentSection } from "./ledgerSections";
+
+/** Every view has the same information. They differ in order and in the balance card. */
+const SECTIONS_BY_AGE_VIEW: Record<AgeView, ComponentType<ChildOverview>[]> = {
+  young: [
+    CoinPileCard,
+    GoalSection,
+    ChoreTilesSection,
+    ShortcutsSection,
+    RecentSection,
+    HistorySection,
+    MonthSection,
+  ],
+  standard: [PotCard, GoalSection, ShortcutsSection, RecentSection, HistorySection, MonthSection],
+  teen: [AccountCard, HistorySection, MonthSection, GoalSection, ShortcutsSection, RecentSection],
+};
+
+export function ChildHomeScreen({ route }: ScreenProps<"ChildHome">): ReactElement {
+  const overview = useQuery(getChildOverview, route.params.childId);
+  const paymentSummary = usePaymentSummary();
+  return (
+    <Screen header={<ChildHomeHeader {...overview} />}>
+      <PaymentSummaryBanner {...paymentSummary} />
+      <Entrance>
+        <Column>
+          {SECTIONS_BY_AGE_VIEW[overview.ageView].map((HomeSection, index) => (
+            <HomeSection key={index} {...overview} />
+          ))}
+        </Column>
+      </Entrance>
+    </Screen>
+  );
+}

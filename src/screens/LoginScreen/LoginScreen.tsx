@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+import { ChildProfileTile, ParentProfileTile } from "../../components/auth/ProfileTile";
+import { AppText } from "../../components/common/AppText";
+import { Entrance } from "../../components/common/Entrance";
+import { Column, Row } from "../../components/common/Flex";
+import { Grid } from "../../components/common/Grid";
+import { Icon } from "../../components/common/Icon";
+import { Intro } from "../../components/common/Intro";
+import { Screen } from "../../components/common/Screen";
+import { Wordmark } from "../../components/common/Wordmark";
+import { useLoginScreen } from "./useLoginScreen";
+
+export function LoginScreen(): ReactElement {
+  const { profiles, selectChild, selectParent } = useLoginScreen();
+  return (
+    <Screen header={<Wordmark />}>
+      <Column gap="xl" style={styles.picker}>
+        <Intro title="Who's saving today?" />
+        <Entrance>
+          <Grid columnCount={profiles.length === 0 ? 1 : 2}>
+            {profiles.map((profile) => (
+              <ChildProfileTile key={profile.id} profile={profile} onPress={() => selectChild(profile)} />
+            ))}
+            <ParentProfileTile onPress={selectParent} />
+          </Grid>
+        </Entrance>
+      </Column>
+      <Row gap="sm" style={styles.assurance}>
+        <Icon name="shield-checkmark" size={16} color="muted" />
+        <AppText variant="caption" color="muted">
+          Everything stays on this phone
+        </AppText>
+      </Row>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { flexGrow: 1, justifyContent: "center" },
+  assurance: { justifyContent: "center" },
+});

@@ -1,0 +1,23 @@
+import { useState, type ReactElement } from "react";
+import { ProgressOverlay } from "../../components/common/ProgressOverlay";
+import { useCloseWithToast } from "../../hooks/useCloseWithToast";
+import { useCommand } from "../../hooks/useCommand";
+import { restoreBackup } from "../../services/backup/restoreBackup";
+import { ChooseBackupStep } from "../shared/ChooseBackupStep";
+import { VerifyPinStep } from "../shared/VerifyPinStep";
+
+export function RestoreScreen(): ReactElement {
+  const [pin, setPin] = useState<string | null>(null);
+  const restore = useCommand(restoreBackup, {
+    isSlow: true,
+    onSuccess: useCloseWithToast("Backup restored"),
+  });
+
+  if (pin === null) return <VerifyPinStep message="To restore a backup." onVerified={setPin} />;
+  return (
+    <>
+      <ChooseBackupStep isReplacing onConfirm={(backup) => restore.run(pin, backup)} />
+      {restore.isRunning && <ProgressOverlay label="Restoring your savings…" />}
+    </>
+  );
+}
