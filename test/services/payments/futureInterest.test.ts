@@ -3,7 +3,7 @@ import { saveInterestRule } from "../../../src/services/payments/interestRules";
 import { createParentContext } from "../../support/contexts";
 import { insertChild, insertTransaction } from "../../support/factories";
 import { getBalanceMinor, getTransactions } from "../../support/queries";
-import { runCatchUpOn } from "./runCatchUpOn";
+import { runCatchUpOn } from "../../support/runCatchUpOn";
 
 const TERMS = { rateBasisPoints: 200, capMinor: null };
 

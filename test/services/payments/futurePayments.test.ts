@@ -14,7 +14,7 @@ import {
 } from "../../support/factories";
 import { matchErrorCode } from "../../support/matchErrorCode";
 import { dumpDatabase, getBalanceMinor, getTransactionDates, getTransactions } from "../../support/queries";
-import { runCatchUpOn } from "./runCatchUpOn";
+import { runCatchUpOn } from "../../support/runCatchUpOn";
 
 /** A Monday rule of 200 has paid 11, 18 and 25 January under a clock that shows 2027-01-26. */
 async function payUnderWrongClock() {
