@@ -65,6 +65,7 @@ export class Simulation {
     if (name === "advanceClock") this.shiftClock(input.dayOffset);
     else if (name === "rewindClock") this.shiftClock(-input.dayOffset);
     else if (name === "restartApp") await this.restartDevice();
+    else if (name === "restartUnderWrongClock") await this.restartUnderWrongClock(input.dayOffset);
     else return this.runCommand(name, input);
     return null;
   }
@@ -78,6 +79,12 @@ export class Simulation {
 
   private shiftClock(dayCount: number): void {
     this.context.adapters.clock.setDate(shiftDate(getToday(this.context), dayCount));
+  }
+
+  private async restartUnderWrongClock(dayCount: number): Promise<void> {
+    this.shiftClock(dayCount);
+    await this.restartDevice();
+    this.shiftClock(-dayCount);
   }
 
   private async restartDevice(): Promise<void> {

@@ -9,7 +9,7 @@ import { Simulation, type StepResult } from "./Simulation";
 import { stepArbitrary } from "./steps";
 
 // For a long run, which also prints its totals: MODEL_STEP_COUNT=100000 npx jest test/services/model
-const STEP_COUNT = Number(process.env.MODEL_STEP_COUNT ?? 2000);
+const STEP_COUNT = Number(process.env.MODEL_STEP_COUNT ?? 3000);
 const SEED = Number(process.env.MODEL_SEED ?? 1);
 const STEPS_PER_RUN = 200;
 const TIMEOUT_MS = STEP_COUNT * 100;

@@ -3,7 +3,7 @@ import { commandInputArbitrary, type CommandInput } from "./commandInput";
 import { COMMAND_NAMES, type CommandName } from "./commands/allCommands";
 import { SETUP_COMMANDS } from "./commands/householdCommands";
 
-const DEVICE_EVENTS = ["advanceClock", "rewindClock", "restartApp"] as const;
+const DEVICE_EVENTS = ["advanceClock", "rewindClock", "restartApp", "restartUnderWrongClock"] as const;
 
 export type StepName = CommandName | (typeof DEVICE_EVENTS)[number];
 
@@ -12,26 +12,33 @@ export interface Step {
   input: CommandInput;
 }
 
-const DEFAULT_WEIGHT = 3;
+const DEFAULT_WEIGHT = 5;
 
 /** Records are created more often than deleted, so that households grow. */
 const WEIGHTS: Partial<Record<StepName, number>> = {
-  advanceClock: 25,
-  rewindClock: 8,
-  restartApp: 12,
-  runCatchUp: 12,
-  createAllowanceRule: 10,
-  saveInterestRule: 8,
-  createChores: 12,
-  finishChore: 15,
-  approveChores: 8,
-  markChoreDone: 6,
-  createSpendRequest: 20,
-  approveSpendRequest: 8,
-  recordDeposit: 8,
-  recordDeduction: 10,
-  reverseTransaction: 10,
-  shareBackup: 6,
+  advanceClock: 50,
+  rewindClock: 15,
+  restartApp: 25,
+  restartUnderWrongClock: 15,
+  runCatchUp: 25,
+  deleteFutureTransactions: 25,
+  changeCurrency: 15,
+  createAllowanceRule: 30,
+  saveInterestRule: 15,
+  createChores: 30,
+  finishChore: 40,
+  approveChores: 15,
+  rejectChore: 15,
+  reopenChore: 15,
+  markChoreDone: 15,
+  createWishItem: 15,
+  createSpendRequest: 45,
+  approveSpendRequest: 15,
+  recordDeposit: 15,
+  recordDeduction: 20,
+  reverseTransaction: 20,
+  shareBackup: 10,
+  restoreBackup: 3,
   removeChild: 1,
   eraseAllData: 1,
 };
