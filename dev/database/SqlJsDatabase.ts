@@ -61,11 +61,16 @@ export class SqlJsDatabase implements Database {
     }
   }
 
-  /** sql.js reopens the connection to export it, which resets `PRAGMA foreign_keys`. */
+  /** sql.js reopens the connection to export it, which resets its settings. */
   exportBytes(): Uint8Array {
-    const pragmaRow = this.getFirstSync<{ foreign_keys: number }>("PRAGMA foreign_keys", []);
+    const settings = this.getFirstSync<Record<string, number>>(
+      "SELECT * FROM pragma_foreign_keys, pragma_cache_size",
+      [],
+    );
     const fileBytes = this.connection.export();
-    if (pragmaRow?.foreign_keys === 1) this.connection.run("PRAGMA foreign_keys = ON");
+    for (const [name, value] of Object.entries(settings ?? {})) {
+      this.connection.run(`PRAGMA ${name} = ${value}`);
+    }
     return fileBytes;
   }
 

@@ -47,9 +47,11 @@ export function listAutomaticTotalsSince(
   childIds: string[],
   sequence: number,
 ): (TransactionTotal & { source: TransactionSource })[] {
+  // With `childId IN` in place of the join, the planner scans every payment ever made.
   return database.getAllSync(
-    `SELECT source, COUNT(*) AS transactionCount, SUM(amountMinor) AS amountMinor FROM effectiveTransactions
-     WHERE childId IN (SELECT value FROM json_each(?)) AND source IN ('allowance', 'interest') AND sequence > ?
+    `SELECT source, COUNT(*) AS transactionCount, SUM(amountMinor) AS amountMinor
+     FROM json_each(?) CROSS JOIN effectiveTransactions ON childId = value
+     WHERE source IN ('allowance', 'interest') AND sequence > ?
      GROUP BY source`,
     [JSON.stringify(childIds), sequence],
   );

@@ -19,8 +19,8 @@ interface LedgerRow extends Transaction {
 const LEDGER_PAGE_SQL = `
   WITH page AS (
     SELECT ${TRANSACTION_COLUMNS} FROM transactions
-    WHERE childId = $childId AND (date, sequence) < ($date, $sequence)
-      AND ($category IS NULL OR category = $category) AND instr(searchText, $searchText) > 0
+    WHERE childId = $childId AND instr(searchText, $searchText) > 0
+      AND ($category IS NULL OR category = $category) AND (date, sequence) < ($date, $sequence)
     ORDER BY date DESC, sequence DESC LIMIT $limit
   ), entries AS (
     SELECT *, LAG(date, 1, $date) OVER newestFirst AS previousDate,

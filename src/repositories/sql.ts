@@ -42,11 +42,12 @@ export function listRows<Row>(database: Database, table: TableName): Row[] {
 
 /** Binds each batch as one JSON array, because a statement per row makes a large restore slow. */
 export function insertRows<Row extends SqlRow<Row>>(database: Database, table: TableName, rows: Row[]): void {
-  const columns = Object.keys(rows[0] ?? {});
-  const values = columns.map((column) => `value ->> '${column}'`);
+  const columns = Object.keys(rows[0] ?? {}) as (keyof Row)[];
+  const values = columns.map((_, index) => `value ->> ${index}`);
   const sql = `INSERT INTO ${table} (${columns.join(", ")}) SELECT ${values.join(", ")} FROM json_each(?)`;
   for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
-    database.runSync(sql, [JSON.stringify(rows.slice(offset, offset + INSERT_BATCH_SIZE))]);
+    const batch = rows.slice(offset, offset + INSERT_BATCH_SIZE);
+    database.runSync(sql, [JSON.stringify(batch.map((row) => columns.map((column) => row[column])))]);
   }
 }
 
