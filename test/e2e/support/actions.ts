@@ -1,0 +1,56 @@
+import type { Page } from "@playwright/test";
+import { DEMO_PIN } from "../../../dev/scenarios/demoPin";
+
+/** Covered screens stay in the DOM, so every locator keeps only the visible match on top. */
+export function findControl(page: Page, role: "button" | "radio" | "checkbox" | "switch" | "tab" | "textbox", name: string | RegExp) {
+  return page.getByRole(role, { name, exact: true }).last();
+}
+
+export function findText(page: Page, text: string | RegExp) {
+  return page.getByText(text, { exact: true }).filter({ visible: true }).last();
+}
+
+export async function pressButton(page: Page, name: string | RegExp) {
+  await findControl(page, "button", name).click();
+}
+
+export async function openTab(page: Page, name: string) {
+  await findControl(page, "tab", new RegExp(`^${name}`)).click();
+}
+
+export async function fillField(page: Page, label: string | RegExp, text: string) {
+  await findControl(page, "textbox", label).fill(text);
+}
+
+export async function pressKeys(page: Page, keys: string) {
+  for (const key of keys) await pressButton(page, key === "." ? "Decimal separator" : key);
+}
+
+export async function fillAmount(page: Page, label: string, keys: string) {
+  await pressButton(page, new RegExp(`^${label}.*, `));
+  await pressKeys(page, keys);
+  await pressButton(page, "Done");
+}
+
+export async function choosePin(page: Page, pin = DEMO_PIN) {
+  for (const entry of [pin, pin]) {
+    await pressKeys(page, entry);
+    await pressButton(page, "Continue");
+  }
+}
+
+export async function logInAsParent(page: Page) {
+  await pressButton(page, "Parent");
+  await pressKeys(page, DEMO_PIN);
+  await findText(page, "Your family").waitFor();
+}
+
+export async function skipSmash(page: Page) {
+  await pressButton(page, /Tap to continue/);
+}
+
+/** Waits for Child Home, and dismisses each badge celebration that covers it. */
+export async function dismissBadges(page: Page) {
+  await page.locator("[role=tablist]").waitFor({ state: "attached" });
+  while (await findControl(page, "button", "Continue").isVisible()) await pressButton(page, "Continue");
+}

@@ -1,0 +1,50 @@
+import { choosePin, fillField, findText, pressButton, pressKeys } from "../e2e/support/actions";
+import { test } from "../e2e/support/fixtures";
+import { openPreview } from "../e2e/support/openPreview";
+import { captureScrolled, captureState } from "./capture";
+
+test("setup @main", async ({ page }) => {
+  await openPreview(page);
+  await captureState(page, "entry-welcome");
+  await pressButton(page, "Get started");
+  await captureState(page, "entry-currency");
+  await fillField(page, /Search/, "zzz");
+  await captureState(page, "entry-currency-empty");
+  await pressButton(page, "Continue with EUR");
+  await pressKeys(page, "13579");
+  await captureState(page, "entry-choose-pin");
+  await pressButton(page, "Continue");
+  await pressKeys(page, "13570");
+  await pressButton(page, "Continue");
+  await captureState(page, "entry-choose-pin-error");
+  await choosePin(page);
+  await findText(page, "Your recovery code").waitFor();
+  await captureState(page, "entry-recovery-code");
+  await pressButton(page, "I've written it down");
+  await captureScrolled(page, "entry-add-child");
+  await fillField(page, /Birth year/, "20");
+  await pressButton(page, "Save");
+  await captureState(page, "entry-add-child-error");
+  await pressButton(page, "Close");
+  await captureState(page, "entry-discard-sheet");
+});
+
+test("login @main", async ({ page }) => {
+  await openPreview(page, { scenario: "demo" });
+  await captureState(page, "entry-login");
+  await pressButton(page, /^Zara/);
+  await captureState(page, "entry-login-child-pin");
+  await pressButton(page, "Back");
+  await pressButton(page, "Parent");
+  await pressKeys(page, "000");
+  await captureState(page, "entry-login-parent-pin");
+  await pressKeys(page, "0");
+  await captureState(page, "entry-login-parent-pin-error");
+  await pressButton(page, "Forgot PIN?");
+  await fillField(page, "Recovery code", "AAAA-BBBB-CCCC");
+  await pressButton(page, "Continue");
+  await captureState(page, "entry-recover-pin-error");
+  await pressButton(page, "Back");
+  await pressKeys(page, "0000".repeat(3));
+  await captureState(page, "entry-login-lockout");
+});

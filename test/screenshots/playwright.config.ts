@@ -1,0 +1,14 @@
+import { defineConfig } from "@playwright/test";
+import baseConfig from "../../playwright.config";
+
+export default defineConfig({
+  ...baseConfig,
+  testDir: ".",
+  timeout: 240_000,
+  webServer: [baseConfig.webServer ?? []].flat().map((server) => ({ ...server, cwd: "../.." })),
+  projects: [
+    { name: "phone", use: { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2 } },
+    { name: "small", use: { viewport: { width: 320, height: 568 }, deviceScaleFactor: 2 } },
+    { name: "tablet", use: { viewport: { width: 820, height: 1180 } }, grep: /@main/ },
+  ],
+});
