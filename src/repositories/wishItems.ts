@@ -1,5 +1,5 @@
 import type { Database } from "../adapters/Database";
-import type { WishItem } from "../domain/wishItem";
+import type { PricedWishItem, WishItem } from "../domain/wishItem";
 import { getRow, getScalar, insertRows, updateRow } from "./sql";
 
 export function getWishItem(database: Database, wishItemId: string): WishItem {
@@ -11,6 +11,14 @@ export function listActiveWishItems(database: Database, childId: string): WishIt
   const sql =
     "SELECT * FROM wishItems WHERE childId = ? AND status = 'active' ORDER BY priceMinor NULLS LAST, rowid";
   return database.getAllSync(sql, [childId]);
+}
+
+export function findCheapestActiveWishItem(database: Database, childId: string): PricedWishItem | null {
+  return database.getFirstSync(
+    `SELECT * FROM wishItems WHERE childId = ? AND status = 'active' AND priceMinor IS NOT NULL
+     ORDER BY priceMinor, rowid LIMIT 1`,
+    [childId],
+  );
 }
 
 /** Newest first. */

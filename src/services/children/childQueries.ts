@@ -1,9 +1,9 @@
 import { findNextPayment, type ScheduledPayment } from "../../domain/allowanceRule";
 import { getAgeView, type AgeView, type Child } from "../../domain/child";
-import { isPriced, type PricedWishItem } from "../../domain/wishItem";
+import type { PricedWishItem } from "../../domain/wishItem";
 import { listAllowanceRulesOfChild } from "../../repositories/allowanceRules";
 import { getChild, listChildren } from "../../repositories/children";
-import { listActiveWishItems } from "../../repositories/wishItems";
+import { findCheapestActiveWishItem } from "../../repositories/wishItems";
 import { assertOwnerOrParent, assertParent } from "../auth/authorization";
 import { getToday, type ServiceContext } from "../context";
 
@@ -20,7 +20,7 @@ function buildChildOverview(context: ServiceContext, child: Child): ChildOvervie
     child,
     ageView: getAgeView(child, getToday(context)),
     nextPayment: findNextPayment(listAllowanceRulesOfChild(context.database, child.id)),
-    nearestGoal: listActiveWishItems(context.database, child.id).find(isPriced) ?? null,
+    nearestGoal: findCheapestActiveWishItem(context.database, child.id),
   };
 }
 
