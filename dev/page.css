@@ -48,7 +48,10 @@ body > div[style*="safe-area-inset-top"] {
 /* Resembles the compact picker of iOS. */
 .date-time-picker {
   color-scheme: light dark;
-  box-sizing: border-box;
+  position: relative;
+  display: flex;
+  align-items: center;
+  color: canvastext;
   min-height: 44px;
   padding: 0 12px;
   border: 0;
@@ -57,4 +60,13 @@ body > div[style*="safe-area-inset-top"] {
   font:
     16px Inter_600SemiBold,
     sans-serif;
+}
+
+/* The input formats its value in the browser's locale, not the app's, so it is only the touch target. */
+.date-time-picker input {
+  position: absolute;
+  inset: 0;
+  width: 100%;
+  opacity: 0;
+  cursor: pointer;
 }

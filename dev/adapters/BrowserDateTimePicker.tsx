@@ -8,20 +8,24 @@ const INPUT_FORMATS = { date: "yyyy-MM-dd", time: "HH:mm" };
 export function BrowserDateTimePicker({
   mode,
   value,
+  formattedValue,
   accessibilityLabel,
   onChange,
 }: DateTimePickerProps): ReactElement {
   return (
-    <input
-      className="date-time-picker"
-      type={mode}
-      required
-      aria-label={accessibilityLabel}
-      max="9999-12-31"
-      value={lightFormat(value, INPUT_FORMATS[mode])}
-      onChange={({ target }) => {
-        if (target.value !== "") onChange(parse(target.value, INPUT_FORMATS[mode], value));
-      }}
-    />
+    <span className="date-time-picker">
+      <span aria-hidden>{formattedValue}</span>
+      <input
+        type={mode}
+        required
+        aria-label={accessibilityLabel}
+        max="9999-12-31"
+        value={lightFormat(value, INPUT_FORMATS[mode])}
+        onChange={({ target }) => {
+          if (target.value !== "") onChange(parse(target.value, INPUT_FORMATS[mode], value));
+        }}
+        onClick={({ currentTarget }) => currentTarget.showPicker()}
+      />
+    </span>
   );
 }

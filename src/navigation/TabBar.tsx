@@ -76,22 +76,22 @@ function Tab({ label, badge, icon, isSelected, onPress }: TabProps): ReactElemen
         style={[styles.indicator, { backgroundColor: isSelected ? tones.violet.background : colors.card }]}
       >
         <Icon name={isSelected ? icon : `${icon}-outline`} size={23} color={color} />
-        {badge ? (
-          <View style={[styles.badge, { backgroundColor: colors.badge, borderColor: colors.card }]}>
-            <AppText
-              variant="micro"
-              color="onGradient"
-              align="center"
-              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-            >
-              {badge}
-            </AppText>
-          </View>
-        ) : null}
       </View>
       <AppText variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
         {label}
       </AppText>
+      {badge ? (
+        <View style={[styles.badge, { backgroundColor: colors.badge, borderColor: colors.card }]}>
+          <AppText
+            variant="micro"
+            color="onGradient"
+            align="center"
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          >
+            {badge}
+          </AppText>
+        </View>
+      ) : null}
     </Touchable>
   );
 }
@@ -109,8 +109,9 @@ const styles = StyleSheet.create({
   },
   badge: {
     position: "absolute",
-    top: -5,
-    right: 0,
+    top: 5,
+    left: "50%",
+    marginLeft: 7,
     minWidth: 20,
     paddingHorizontal: SPACING.xs,
     borderWidth: 2,

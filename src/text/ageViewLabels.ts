@@ -32,7 +32,10 @@ export const CHILD_WORDING: Record<AgeView, ChildWording> = {
     historyTitle: "Balance history",
     recentTitle: "Latest activity",
     noGoalTitle: "Set a savings goal",
-    noGoalMessage: "See when you can afford it",
+    noGoalMessage: "See when it will be within reach",
     waitingLabel: "Awaiting approval",
   },
 };
+
+/** A parent sees a child's wishes in the grown-up wording. */
+export const PARENT_AGE_VIEW: AgeView = "teen";

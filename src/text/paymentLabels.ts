@@ -12,7 +12,7 @@ function describeArrivals({ allowanceCount, interestCount }: PaymentSummary): st
 }
 
 export function describePaymentSummary(summary: PaymentSummary, formatter: Formatter): string {
-  const arrivals = `${describeArrivals(summary)}: ${formatter.formatSignedMoney(summary.amountMinor)}`;
+  const arrivals = `${describeArrivals(summary)}: ${formatter.formatMoney(summary.amountMinor)}`;
   if (summary.skippedCount === 0) return arrivals;
   const skipped = pluralize("older payday", summary.skippedCount, true);
   return `${arrivals}. We skipped ${skipped}, because an allowance catches up ${MAX_CATCH_UP_PAYMENTS} at most.`;
@@ -36,6 +36,6 @@ export function describeBalanceAfterSpending(
   { formatMoney }: Formatter,
 ): string {
   return amountMinor > balanceMinor
-    ? `${formatMoney(amountMinor - balanceMinor)} more than is in the pot`
+    ? `The pot is ${formatMoney(amountMinor - balanceMinor)} short`
     : `Leaves ${formatMoney(balanceMinor - amountMinor)} in the pot`;
 }

@@ -16,13 +16,12 @@ export function getWeekdayName(weekday: number): string {
   return WEEKDAY_NAMES[weekday] ?? "";
 }
 
-export function formatDayOfMonth(dayOfMonth: number): string {
+function formatDayOfMonth(dayOfMonth: number): string {
   return `${dayOfMonth}${ORDINAL_SUFFIXES[dayOfMonth] ?? "th"}`;
 }
 
 export function describeSchedule(schedule: AllowanceSchedule): string {
-  if (schedule.frequency === "monthly")
-    return `on the ${formatDayOfMonth(schedule.dayOfMonth)} of each month`;
+  if (schedule.frequency === "monthly") return `monthly, on the ${formatDayOfMonth(schedule.dayOfMonth)}`;
   return `${schedule.frequency === "weekly" ? "every" : "every other"} ${getWeekdayName(schedule.weekday)}`;
 }
 

@@ -19,6 +19,8 @@ export interface Theme {
     placeholder: string;
     onGradient: string;
     insetOnGradient: string;
+    /** Behind icons only: it is too light for text. */
+    raisedOnGradient: string;
     /** The start of the teen view's card gradient. */
     darkCard: string;
     badge: string;
@@ -67,6 +69,7 @@ export const CHART_COLORS: Record<Tone, string> = {
 const SHARED_COLORS = {
   onGradient: "#FFFFFF",
   insetOnGradient: "#120E2838",
+  raisedOnGradient: "#FFFFFF29",
   darkCard: "#14112B",
   badge: "#D12A69",
 };

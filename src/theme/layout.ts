@@ -19,5 +19,11 @@ export const COLUMN_STYLE = {
 export const LIST_CONTENT_STYLE = {
   paddingHorizontal: SPACING.gutter,
   paddingTop: SPACING.xs,
-  paddingBottom: TAB_BAR_OVERLAP + SPACING.lg,
+  // Clears the tab bar's overlap, the home indicator or Android's navigation buttons.
+  paddingBottom: 60,
 } satisfies ViewStyle;
+
+/** Rounded down, so that `columnCount` columns always fit in one line. */
+export function getColumnWidth(columnCount: number): `${number}%` {
+  return `${Math.floor(1000 / columnCount) / 10}%`;
+}

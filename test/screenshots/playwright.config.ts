@@ -8,7 +8,7 @@ export default defineConfig({
   webServer: [baseConfig.webServer ?? []].flat().map((server) => ({ ...server, cwd: "../.." })),
   projects: [
     { name: "phone", use: { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2 } },
-    { name: "small", use: { viewport: { width: 320, height: 568 }, deviceScaleFactor: 2 } },
+    { name: "small", use: { viewport: { width: 320, height: 568 } } },
     { name: "tablet", use: { viewport: { width: 820, height: 1180 } }, grep: /@main/ },
   ],
 });

@@ -15,7 +15,7 @@ function addSampleWishItem(
 
 function addDailyChores(builder: RecordBuilder): void {
   builder.addDecidedChore({ title: "Make your bed", icon: "bed", rewardMinor: 10 }, "approved");
-  builder.addDecidedChore({ title: "Feed the cat", icon: "pet", rewardMinor: 25 }, "approved");
+  builder.addDecidedChore({ title: "Feed the dog", icon: "pet", rewardMinor: 25 }, "approved");
   builder.addDecidedChore({ title: "Empty the dishwasher", icon: "dishes", rewardMinor: 50 }, "approved");
 }
 

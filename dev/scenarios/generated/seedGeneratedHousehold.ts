@@ -56,10 +56,10 @@ function listCurrentActions(timestamp: number): Action[] {
     addWeekdayAllowance(400, "weekly", (new Date(timestamp).getDay() + 3) % 7),
     addInterestRule(100, 100),
     addChore("Make your bed", "bed", 10, "daily"),
-    addChore("Feed the cat", "pet", 25, "daily"),
+    addChore("Feed the dog", "pet", 25, "daily"),
     addChore("Empty the dishwasher", "dishes", 50, "daily"),
     addChore("Water plants", "plant", 75, "weekly"),
-    submitChore("Feed the cat"),
+    submitChore("Feed the dog"),
     addPendingRequest("Glitter pens", 450),
     markBadgesAndPaymentsSeen(),
   ];

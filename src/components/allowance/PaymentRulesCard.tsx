@@ -92,7 +92,7 @@ export function PaymentRulesCard({
         <LinkRow
           {...CATEGORY_STYLES.allowance}
           title="Set an allowance"
-          subtitle="It pays itself on every payday"
+          subtitle="Weekly, fortnightly or monthly"
           onPress={onOpenAllowance}
         />
       )}

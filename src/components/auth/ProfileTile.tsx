@@ -41,7 +41,7 @@ export function ParentProfileTile({ onPress }: { onPress(): void }): ReactElemen
   const size = usePictureSize();
   return (
     <GradientCard accessibilityLabel="Parent" onPress={onPress} style={styles.tile}>
-      <View style={[styles.circle, { width: size, height: size, backgroundColor: colors.insetOnGradient }]}>
+      <View style={[styles.circle, { width: size, height: size, backgroundColor: colors.raisedOnGradient }]}>
         <Icon name="key" size={size * 0.42} color="onGradient" />
       </View>
       <AppText variant="heading" color="onGradient">

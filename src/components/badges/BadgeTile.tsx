@@ -22,7 +22,7 @@ export function BadgeTile({ badge, onPress }: { badge: BadgeView; onPress(): voi
     : formatter.formatDateWithYear(toLocalDate(badge.unlockedAt));
   return (
     <Card
-      accessibilityLabel={`${name}, ${isLocked ? "locked," : "unlocked"} ${status}`}
+      accessibilityLabel={`${name}, ${status}, ${isLocked ? "locked" : "unlocked"}`}
       onPress={onPress}
       style={styles.tile}
     >

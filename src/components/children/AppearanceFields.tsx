@@ -33,7 +33,7 @@ export function AppearanceFields({ appearance, onChange }: AppearanceFieldsProps
     label: color,
     picture: (
       <View style={styles.circle}>
-        <GradientFill gradient={childColors[color].gradient} />
+        <GradientFill gradient={childColors[color].vividGradient} />
       </View>
     ),
   }));

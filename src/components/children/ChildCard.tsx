@@ -51,12 +51,12 @@ export function ChildCard({ overview, onOpen, onAddAllowance, onRecord }: ChildC
   }
 
   return (
-    <Card style={styles.card}>
+    <Card isActionable>
       <ListRow
         title={child.name}
         titleVariant="heading"
         subtitle={nextPayment ? describePayment(nextPayment, formatter) : "No allowance"}
-        leading={<Avatar child={child} size={54} />}
+        leading={<Avatar child={child} size={50} />}
         trailing={
           <AmountText variant="title" align="right">
             {formatter.formatMoney(child.balanceMinor)}
@@ -105,7 +105,6 @@ function GoalLine({ wishItem, child }: WishProgressProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingTop: SPACING.sm },
   nextStep: { flex: 1, marginRight: SPACING.xs },
   allowanceButton: { paddingHorizontal: SPACING.sm },
   goalTitle: { flex: 1 },

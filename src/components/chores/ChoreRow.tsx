@@ -38,14 +38,12 @@ export function ChoreRow({ chore, subtitle, child, children, onOpenMenu }: Chore
     <>
       {!isNarrow && children}
       {onOpenMenu && (
-        <View style={styles.menu}>
-          <IconButton
-            icon="ellipsis-vertical"
-            variant="plain"
-            accessibilityLabel={`More for ${chore.title}`}
-            onPress={onOpenMenu}
-          />
-        </View>
+        <IconButton
+          icon="ellipsis-vertical"
+          variant="plain"
+          accessibilityLabel={`More for ${chore.title}`}
+          onPress={onOpenMenu}
+        />
       )}
     </>
   );
@@ -60,6 +58,5 @@ export function ChoreRow({ chore, subtitle, child, children, onOpenMenu }: Chore
 
 const styles = StyleSheet.create({
   avatar: { position: "absolute", right: -7, bottom: -7, borderRadius: RADII.pill },
-  menu: { marginLeft: -SPACING.xs, marginRight: -SPACING.lg },
   stackedAction: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
 });

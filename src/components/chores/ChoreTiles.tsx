@@ -8,7 +8,6 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from "../../theme/layout";
 import { useTheme } from "../../theme/useTheme";
 import { ChorePicture } from "../artwork/ChorePicture";
 import { Coin } from "../artwork/Coin";
-import { AmountText } from "../common/AmountText";
 import { AppText } from "../common/AppText";
 import { Card } from "../common/Card";
 import { Column, Row } from "../common/Flex";
@@ -32,17 +31,12 @@ export function ChoreTiles({ groups, onFinish, onRevert }: ChoreTilesProps): Rea
     <Grid columnCount={2}>
       {chores.map((chore) =>
         chore.status === "open" ? (
-          <Card
-            key={chore.id}
-            accessibilityLabel={`I finished it: ${chore.title}`}
-            onPress={() => onFinish(chore.id)}
-            style={styles.tile}
-          >
+          <Card key={chore.id} onPress={() => onFinish(chore.id)} style={styles.tile}>
             <TileContent chore={chore} />
             <FinishPrompt />
           </Card>
         ) : (
-          <Card key={chore.id} tone="gold" style={styles.tile}>
+          <Card key={chore.id} style={styles.tile}>
             <TileContent chore={chore} />
             <RevertChoreButton chore={chore} onRevert={onRevert} />
           </Card>
@@ -71,9 +65,9 @@ function TileContent({ chore }: { chore: Chore }): ReactElement {
       </AppText>
       <Row gap="xs" style={styles.title}>
         {isFinished ? <Icon name="hourglass" size={18} color="gold" /> : <Coin size={20} />}
-        <AmountText variant="label" color={isFinished ? "gold" : "muted"}>
+        <AppText variant="label" color={isFinished ? "gold" : "muted"}>
           {isFinished ? "Waiting" : formatMoney(chore.rewardMinor)}
-        </AmountText>
+        </AppText>
       </Row>
     </Column>
   );

@@ -1,10 +1,8 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import type { DeclineTarget } from "../../hooks/useDecline";
 import { useFormatter } from "../../hooks/useFormatter";
 import type { FinishedChore } from "../../services/requests/requestQueries";
 import { describeChoreDate } from "../../text/choreLabels";
-import { SPACING } from "../../theme/layout";
 import { AmountText } from "../common/AmountText";
 import { Card } from "../common/Card";
 import { DecisionButtons } from "../requests/DecisionButtons";
@@ -24,7 +22,7 @@ export function FinishedChoreCard({
   const formatter = useFormatter();
   const balanceAfter = formatter.formatMoney(child.balanceMinor + chore.rewardMinor);
   return (
-    <Card style={styles.card}>
+    <Card isActionable>
       <ChoreRow
         chore={chore}
         child={child}
@@ -42,7 +40,3 @@ export function FinishedChoreCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: SPACING.sm, paddingTop: SPACING.sm },
-});

@@ -10,17 +10,25 @@ interface CardProps extends SurfaceProps {
   tone?: Tone;
   /** For rows, which bring their own vertical padding. */
   isList?: boolean;
+  /** For one row followed by its buttons. */
+  isActionable?: boolean;
 }
 
-export function Card({ tone, isList, style, ...surfaceProps }: CardProps): ReactElement {
+export function Card({ tone, isList, isActionable, style, ...surfaceProps }: CardProps): ReactElement {
   const { colors, tones, shadows } = useTheme();
   const fillStyle = tone
     ? { backgroundColor: tones[tone].background }
     : { backgroundColor: colors.card, boxShadow: shadows.card };
-  return <Surface style={[styles.card, isList && styles.list, fillStyle, style]} {...surfaceProps} />;
+  return (
+    <Surface
+      style={[styles.card, isList && styles.list, isActionable && styles.actionable, fillStyle, style]}
+      {...surfaceProps}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADII.card },
+  actionable: { gap: SPACING.xs, paddingTop: SPACING.sm },
   list: { gap: 0, paddingVertical: SPACING.sm },
 });

@@ -11,9 +11,16 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   action?: ButtonAction;
+  secondaryAction?: ButtonAction;
 }
 
-export function EmptyState({ subject, title, message, action }: EmptyStateProps): ReactElement {
+export function EmptyState({
+  subject,
+  title,
+  message,
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactElement {
   const { isShort } = useCompactLayout();
   return (
     <View style={styles.container}>
@@ -29,6 +36,7 @@ export function EmptyState({ subject, title, message, action }: EmptyStateProps)
         </AppText>
       ) : null}
       {action && <Button {...action} style={styles.action} />}
+      {secondaryAction && <Button {...secondaryAction} variant="text" />}
     </View>
   );
 }

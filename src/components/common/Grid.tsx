@@ -1,10 +1,9 @@
 import { Children, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
-import { SPACING } from "../../theme/layout";
+import { StyleSheet, View } from "react-native";
+import { getColumnWidth, SPACING } from "../../theme/layout";
 
 export function Grid({ columnCount, children }: { columnCount: number; children: ReactNode }): ReactElement {
-  // Rounding down keeps the sum of the widths within one line.
-  const cellStyle: ViewStyle = { width: `${Math.floor(1000 / columnCount) / 10}%` };
+  const cellStyle = { width: getColumnWidth(columnCount) };
   return (
     <View style={styles.grid}>
       {Children.map(children, (child) => child && <View style={[styles.cell, cellStyle]}>{child}</View>)}

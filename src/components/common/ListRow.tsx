@@ -16,6 +16,7 @@ interface ListRowProps extends Pick<SurfaceProps, "onPress" | "accessibilityLabe
   titleColor?: ForegroundColor;
   titleVariant?: TextVariant;
   subtitle?: string;
+  subtitleColor?: ForegroundColor;
   leading?: ReactNode;
   /** Static content inside the pressable area, such as an amount. */
   trailing?: ReactNode;
@@ -29,6 +30,7 @@ export function ListRow({
   titleColor,
   titleVariant = "bodyStrong",
   subtitle,
+  subtitleColor = "muted",
   leading,
   trailing,
   hasChevron,
@@ -46,7 +48,7 @@ export function ListRow({
               {title}
             </AppText>
             {subtitle ? (
-              <AppText variant="caption" color="muted">
+              <AppText variant="caption" color={subtitleColor}>
                 {subtitle}
               </AppText>
             ) : null}

@@ -36,11 +36,12 @@ export function Screen({
   const isInsideTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const safeAreaStyle = {
     marginTop: Math.max(insets.top, SPACING.sm),
-    marginBottom: isInsideTabs ? 0 : insets.bottom,
+    marginBottom: footer ? insets.bottom : 0,
     marginLeft: insets.left,
     marginRight: insets.right,
   };
-  const bottomStyle = { paddingBottom: SPACING.md + (isInsideTabs ? TAB_BAR_OVERLAP : 0) };
+  // Without a footer the content scrolls behind the tab bar or the home indicator.
+  const bottomStyle = { paddingBottom: SPACING.md + (isInsideTabs ? TAB_BAR_OVERLAP : insets.bottom) };
 
   return (
     <View style={styles.fill}>
@@ -59,7 +60,7 @@ export function Screen({
         ) : (
           <View style={[styles.fill, COLUMN_STYLE, contentStyle]}>{children}</View>
         )}
-        {footer ? <View style={[styles.footer, bottomStyle]}>{footer}</View> : null}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -77,5 +78,5 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.sm,
   },
-  footer: { ...PADDED_COLUMN_STYLE, gap: SPACING.sm, paddingTop: SPACING.sm },
+  footer: { ...PADDED_COLUMN_STYLE, gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
 });

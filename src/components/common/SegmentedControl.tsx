@@ -1,15 +1,17 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { RADII, SPACING } from "../../theme/layout";
+import { getColumnWidth, RADII, SPACING } from "../../theme/layout";
 import { useTheme } from "../../theme/useTheme";
 import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
 
-interface SegmentedControlProps<Value> {
+export interface SegmentedControlProps<Value> {
   accessibilityLabel: string;
-  options: readonly { value: Value; label: string }[];
+  options: readonly { value: Value; label: string; accessibilityLabel?: string }[];
   value: Value;
   onChange(value: Value): void;
+  /** Lays the options out as a grid. */
+  columnCount?: number;
 }
 
 export function SegmentedControl<Value>({
@@ -17,6 +19,7 @@ export function SegmentedControl<Value>({
   options,
   value,
   onChange,
+  columnCount,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors, shadows } = useTheme();
   const selectedStyle = { backgroundColor: colors.raised, boxShadow: shadows.card };
@@ -32,10 +35,10 @@ export function SegmentedControl<Value>({
           <Touchable
             key={String(option.value)}
             role="radio"
-            aria-label={option.label}
+            aria-label={option.accessibilityLabel ?? option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, columnCount ? { width: getColumnWidth(columnCount) } : styles.growing]}
           >
             <View style={[styles.thumb, isSelected && selectedStyle]}>
               <AppText variant="captionStrong" color={isSelected ? "violet" : "muted"} align="center">
@@ -51,6 +54,7 @@ export function SegmentedControl<Value>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: "row", flexWrap: "wrap", borderRadius: RADII.control },
-  segment: { flexGrow: 1, maxWidth: "100%", padding: SPACING.xs },
+  growing: { flexGrow: 1 },
+  segment: { maxWidth: "100%", padding: SPACING.xs },
   thumb: { flexGrow: 1, justifyContent: "center", padding: SPACING.xs, borderRadius: RADII.tile },
 });

@@ -9,8 +9,6 @@ import { Touchable } from "../common/Touchable";
 
 export interface ChipContent {
   label: string;
-  /** Replaces an abbreviated `label` for screen readers. */
-  accessibilityLabel?: string;
   icon?: IconName;
   leading?: ReactNode;
   /** The colour when selected. */
@@ -27,7 +25,7 @@ interface ChipProps {
 
 export function Chip({ content, role, isSelected, onPress, style }: ChipProps): ReactElement {
   const { colors, tones } = useTheme();
-  const { label, accessibilityLabel = label, icon, leading, tone = "violet" } = content;
+  const { label, icon, leading, tone = "violet" } = content;
   const color = isSelected ? tone : "muted";
   const fillStyle = isSelected
     ? { backgroundColor: tones[tone].background, borderColor: tones[tone].foreground }
@@ -35,7 +33,7 @@ export function Chip({ content, role, isSelected, onPress, style }: ChipProps): 
   return (
     <Touchable
       role={role}
-      aria-label={accessibilityLabel}
+      aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.chip, fillStyle, style]}

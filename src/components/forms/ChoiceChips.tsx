@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { ScrollView, StyleSheet, View, type ViewStyle } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useCompactLayout } from "../../hooks/useCompactLayout";
-import { SPACING } from "../../theme/layout";
+import { getColumnWidth, SPACING } from "../../theme/layout";
 import { Chip, type ChipContent } from "./Chip";
 import { Field, type FieldProps } from "./Field";
 
@@ -32,7 +32,7 @@ export function ChoiceChips<Value extends string | number | null>({
   const { isNarrow } = useCompactLayout();
   const isMultiple = Array.isArray(value);
   const isGrid = layout === "grid";
-  const cellStyle: ViewStyle = { minWidth: `${Math.floor(100 / columnCount)}%` };
+  const cellStyle = { minWidth: getColumnWidth(columnCount) };
 
   const group = (
     <View

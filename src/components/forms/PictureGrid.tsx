@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
-import { RADII, SPACING } from "../../theme/layout";
+import { StyleSheet, View } from "react-native";
+import { getColumnWidth, RADII, SPACING } from "../../theme/layout";
 import { useTheme } from "../../theme/useTheme";
 import { Icon } from "../common/Icon";
 import { Touchable } from "../common/Touchable";
@@ -25,7 +25,7 @@ export function PictureGrid<Value extends string>({
   ...fieldProps
 }: PictureGridProps<Value>): ReactElement {
   const { colors, tones, gradients } = useTheme();
-  const cellStyle: ViewStyle = { minWidth: `${Math.floor(1000 / columnCount) / 10}%` };
+  const cellStyle = { minWidth: getColumnWidth(columnCount) };
   const ringStyle = {
     borderRadius: shape === "circle" ? RADII.pill : RADII.control,
     borderColor: tones.violet.foreground,

@@ -37,8 +37,8 @@ export function RequestDecisionCard({
   }
 
   return (
-    <Card>
-      <Row gap="sm">
+    <Card isActionable>
+      <Row gap="sm" style={styles.header}>
         <Avatar child={child} size={30} />
         <AppText variant="caption" color="muted" style={styles.byline}>
           {`${child.name} · ${formatRelativeDate(toLocalDate(request.createdAt))}, ${formatTime(new Date(request.createdAt))}`}
@@ -71,6 +71,7 @@ export function RequestDecisionCard({
 }
 
 const styles = StyleSheet.create({
+  header: { marginBottom: -SPACING.sm },
   byline: { flex: 1 },
-  amountButton: { marginVertical: -SPACING.sm, marginRight: -SPACING.lg },
+  amountButton: { marginRight: -SPACING.lg },
 });

@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 import { useFormatter } from "../../hooks/useFormatter";
 import type { PendingRequest } from "../../services/requests/requestQueries";
 import { describeBalanceAfterSpending } from "../../text/paymentLabels";
 import { AmountText } from "../common/AmountText";
-import { AppText } from "../common/AppText";
-import { Column, Row, SplitRow } from "../common/Flex";
 import { IconTile } from "../common/IconTile";
+import { ListRow } from "../common/ListRow";
 import { CATEGORY_STYLES } from "../ledger/categoryStyles";
 import { WishPicture } from "../wishlist/WishPicture";
+
+const PICTURE_SIZE = 56;
 
 interface RequestRowProps {
   pendingRequest: PendingRequest;
@@ -24,27 +24,22 @@ export function RequestRow({
   const formatter = useFormatter();
   const { request, child, wishItem } = pendingRequest;
   return (
-    <Row>
-      {wishItem ? (
-        <WishPicture wishItem={wishItem} size={64} />
-      ) : (
-        <IconTile {...CATEGORY_STYLES.spending} size={64} />
-      )}
-      <Column gap="none" isFilling>
-        <SplitRow>
-          <AppText variant="bodyStrong" style={styles.reason}>
-            {request.reason}
-          </AppText>
-          <AmountText variant="title">{formatter.formatMoney(amountMinor)}</AmountText>
-        </SplitRow>
-        <AppText variant="caption" color={amountMinor > child.balanceMinor ? "error" : "muted"}>
-          {describeBalanceAfterSpending(child.balanceMinor, amountMinor, formatter)}
-        </AppText>
-      </Column>
-    </Row>
+    <ListRow
+      title={request.reason}
+      subtitle={describeBalanceAfterSpending(child.balanceMinor, amountMinor, formatter)}
+      subtitleColor={amountMinor > child.balanceMinor ? "error" : "muted"}
+      leading={
+        wishItem ? (
+          <WishPicture wishItem={wishItem} size={PICTURE_SIZE} />
+        ) : (
+          <IconTile {...CATEGORY_STYLES.spending} size={PICTURE_SIZE} />
+        )
+      }
+      trailing={
+        <AmountText variant="heading" align="right">
+          {formatter.formatMoney(amountMinor)}
+        </AmountText>
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  reason: { maxWidth: "100%" },
-});

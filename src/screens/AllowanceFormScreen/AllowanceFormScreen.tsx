@@ -2,12 +2,11 @@ import type { ReactElement } from "react";
 import { SchedulePreview } from "../../components/allowance/SchedulePreview";
 import { toChildOption } from "../../components/children/toChildOption";
 import { ConfirmSheet } from "../../components/common/ConfirmSheet";
-import { SegmentedControl } from "../../components/common/SegmentedControl";
 import { AmountField } from "../../components/forms/AmountField";
 import { ChoiceChips, type ChoiceOption } from "../../components/forms/ChoiceChips";
 import { DateTimeField } from "../../components/forms/DateTimeField";
-import { Field } from "../../components/forms/Field";
 import { FormScreen } from "../../components/forms/FormScreen";
+import { SegmentedField } from "../../components/forms/SegmentedField";
 import { toOptions } from "../../components/forms/toOptions";
 import { MAX_DAY_OF_MONTH } from "../../domain/allowanceSchedule";
 import { toDate, toLocalDate } from "../../domain/localDate";
@@ -16,7 +15,7 @@ import { useCompactLayout } from "../../hooks/useCompactLayout";
 import { useDisclosure } from "../../hooks/useDisclosure";
 import type { ScreenProps } from "../../navigation/routes";
 import { getFieldError } from "../../text/errorMessages";
-import { formatDayOfMonth, FREQUENCY_LABELS, getWeekdayName } from "../../text/scheduleLabels";
+import { FREQUENCY_LABELS, getWeekdayName } from "../../text/scheduleLabels";
 import { useAllowanceFormScreen } from "./useAllowanceFormScreen";
 
 const FREQUENCY_OPTIONS = toOptions(FREQUENCY_LABELS);
@@ -24,7 +23,6 @@ const FREQUENCY_OPTIONS = toOptions(FREQUENCY_LABELS);
 const DAY_OF_MONTH_OPTIONS = Array.from({ length: MAX_DAY_OF_MONTH }, (_, index) => ({
   value: index + 1,
   label: String(index + 1),
-  accessibilityLabel: formatDayOfMonth(index + 1),
 }));
 
 function listWeekdayOptions(firstWeekday: number): ChoiceOption<number>[] {
@@ -70,29 +68,27 @@ export function AllowanceFormScreen({ route }: ScreenProps<"AllowanceForm">): Re
         value={values.childId}
         onSelect={(childId) => setValues({ childId })}
       />
-      <Field label="How often">
-        <SegmentedControl
-          accessibilityLabel="How often"
-          options={FREQUENCY_OPTIONS}
-          value={values.frequency}
-          onChange={(frequency) => setValues({ frequency })}
-        />
-      </Field>
+      <SegmentedField
+        label="How often"
+        options={FREQUENCY_OPTIONS}
+        value={values.frequency}
+        onChange={(frequency) => setValues({ frequency })}
+      />
       {values.frequency === "monthly" ? (
-        <ChoiceChips
+        <SegmentedField
           label="Day of the month"
           columnCount={columnCount}
           options={DAY_OF_MONTH_OPTIONS}
           value={values.dayOfMonth}
-          onSelect={(dayOfMonth) => setValues({ dayOfMonth })}
+          onChange={(dayOfMonth) => setValues({ dayOfMonth })}
         />
       ) : (
-        <ChoiceChips
+        <SegmentedField
           label="Payday"
           columnCount={columnCount}
           options={listWeekdayOptions(firstWeekday)}
           value={values.weekday}
-          onSelect={(weekday) => setValues({ weekday })}
+          onChange={(weekday) => setValues({ weekday })}
         />
       )}
       <DateTimeField

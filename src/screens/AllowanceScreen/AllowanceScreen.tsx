@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { NextPaymentCard } from "../../components/allowance/NextPaymentCard";
 import { PaymentRulesCard } from "../../components/allowance/PaymentRulesCard";
 import { NoChildren } from "../../components/children/NoChildren";
 import { Entrance } from "../../components/common/Entrance";
@@ -21,6 +22,7 @@ export function AllowanceScreen(): ReactElement {
           onAddChild={() => navigate("ChildForm", {})}
         />
       )}
+      {paymentRules.length > 0 && <NextPaymentCard paymentRules={paymentRules} />}
       {paymentRules.map((rules, index) => (
         <Entrance key={rules.child.id} index={index}>
           <PaymentRulesCard

@@ -13,6 +13,7 @@ import { GoalCard } from "../../components/wishlist/GoalCard";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { BackHeader } from "../../navigation/BackHeader";
 import type { ScreenProps } from "../../navigation/routes";
+import { PARENT_AGE_VIEW } from "../../text/ageViewLabels";
 import { useChildDetailScreen } from "./useChildDetailScreen";
 
 export function ChildDetailScreen({ route }: ScreenProps<"ChildDetail">): ReactElement {
@@ -47,7 +48,7 @@ export function ChildDetailScreen({ route }: ScreenProps<"ChildDetail">): ReactE
       <GoalCard
         wishes={wishes}
         child={child}
-        ageView="standard"
+        ageView={PARENT_AGE_VIEW}
         onPress={() => navigate("Wishlist", { childId })}
       />
       <Grid columnCount={3}>

@@ -2,10 +2,9 @@ import type { ReactElement } from "react";
 import { AppearanceFields } from "../../components/children/AppearanceFields";
 import { Avatar } from "../../components/common/Avatar";
 import { Column, Row } from "../../components/common/Flex";
-import { SegmentedControl } from "../../components/common/SegmentedControl";
 import { AmountField } from "../../components/forms/AmountField";
-import { Field } from "../../components/forms/Field";
 import { FormScreen } from "../../components/forms/FormScreen";
+import { SegmentedField } from "../../components/forms/SegmentedField";
 import { TextField } from "../../components/forms/TextField";
 import { AGE_VIEWS } from "../../domain/child";
 import { MAX_NAME_LENGTH } from "../../domain/text";
@@ -52,6 +51,7 @@ export function ChildFormScreen({ route }: ScreenProps<"ChildForm">): ReactEleme
       </Row>
       <TextField
         label="Birth year (optional)"
+        placeholder="Such as 2018"
         icon="balloon-outline"
         inputMode="numeric"
         value={values.birthYearText}
@@ -68,14 +68,13 @@ export function ChildFormScreen({ route }: ScreenProps<"ChildForm">): ReactEleme
           onChange={(startingBalanceMinor) => setValues({ startingBalanceMinor })}
         />
       )}
-      <Field label="Their view of the app" hint={AGE_VIEW_LABELS[ageView].description}>
-        <SegmentedControl
-          accessibilityLabel="Their view of the app"
-          options={AGE_VIEW_OPTIONS}
-          value={ageView}
-          onChange={selectAgeView}
-        />
-      </Field>
+      <SegmentedField
+        label="Their view of the app"
+        hint={AGE_VIEW_LABELS[ageView].description}
+        options={AGE_VIEW_OPTIONS}
+        value={ageView}
+        onChange={selectAgeView}
+      />
       {child && <ClearPinButton childId={child.id} />}
       {child && deletion.isOpen && (
         <DeleteChildSheet child={child} guard={form} onClose={deletion.closeSheet} />

@@ -39,7 +39,7 @@ function PinMenu({ childId, onClose }: { childId: string; onClose(): void }): Re
   const hasPin = useQuery(hasChildPin, childId);
   const chooseAction: MenuAction = {
     label: hasPin ? "Change my PIN" : "Set a PIN",
-    description: "Only you and your parents can open your pot.",
+    description: "Keeps your pot private",
     icon: "lock-closed",
     onPress: () => navigate("ChildPin", { childId, isRemoval: false }),
   };

@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
 import { ChorePicture } from "../../components/artwork/ChorePicture";
 import { toChildOption } from "../../components/children/toChildOption";
-import { SegmentedControl } from "../../components/common/SegmentedControl";
 import { AmountField } from "../../components/forms/AmountField";
 import { ChoiceChips } from "../../components/forms/ChoiceChips";
-import { Field } from "../../components/forms/Field";
 import { FormScreen } from "../../components/forms/FormScreen";
 import { PictureGrid } from "../../components/forms/PictureGrid";
+import { SegmentedField } from "../../components/forms/SegmentedField";
 import { TextField } from "../../components/forms/TextField";
 import { toOptions } from "../../components/forms/toOptions";
 import { CHORE_ICONS } from "../../domain/chore";
@@ -78,14 +77,12 @@ export function ChoreFormScreen({ route }: ScreenProps<"ChoreForm">): ReactEleme
           onSelect={toggleChild}
         />
       )}
-      <Field label="Repeat">
-        <SegmentedControl
-          accessibilityLabel="Repeat"
-          options={REPEAT_OPTIONS}
-          value={values.repeat}
-          onChange={(repeat) => setValues({ repeat })}
-        />
-      </Field>
+      <SegmentedField
+        label="Repeat"
+        options={REPEAT_OPTIONS}
+        value={values.repeat}
+        onChange={(repeat) => setValues({ repeat })}
+      />
       <PictureGrid
         label="Picture"
         shape="square"

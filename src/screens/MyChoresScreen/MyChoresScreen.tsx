@@ -59,7 +59,7 @@ export function MyChoresScreen({ route }: ScreenProps<"MyChores">): ReactElement
         <EmptyState
           subject="chores"
           title="No chores yet"
-          message="Ask a parent for a job, and earn a little extra."
+          message="Ask a parent for a job to earn a bit more."
         />
       )}
       {hasChores(groups) && groups.available.length === 0 && (

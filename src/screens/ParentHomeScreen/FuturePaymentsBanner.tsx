@@ -13,7 +13,7 @@ import { useQuery } from "../../hooks/useQuery";
 import { useToast } from "../../hooks/useToast";
 import { deleteFutureTransactions, getFuturePayments } from "../../services/payments/futurePayments";
 
-export function FuturePaymentsBanner(): ReactElement | null {
+export function FuturePaymentsBanner({ onRemoved }: { onRemoved(): void }): ReactElement | null {
   const { formatMoney, formatSignedMoney, formatDateWithYear, today } = useFormatter();
   const { showToast } = useToast();
   const futurePayments = useQuery(getFuturePayments);
@@ -21,6 +21,7 @@ export function FuturePaymentsBanner(): ReactElement | null {
   const removal = useCommand(deleteFutureTransactions, {
     onSuccess: () => {
       confirmation.closeSheet();
+      onRemoved();
       showToast("Paydays are back on track");
     },
   });

@@ -38,7 +38,7 @@ export function ParentHomeScreen(): ReactElement {
   }
   return (
     <Screen header={header}>
-      <FuturePaymentsBanner />
+      <FuturePaymentsBanner onRemoved={paymentSummary.dismissSummary} />
       <PaymentSummaryBanner {...paymentSummary} />
       <Entrance>
         <FamilyTotalCard

@@ -6,11 +6,13 @@ import { SwitchRow } from "../../components/forms/SwitchRow";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useAppStore } from "../../hooks/useAppStore";
 import { useCommand } from "../../hooks/useCommand";
+import { useCompactLayout } from "../../hooks/useCompactLayout";
 import { logInAsParent } from "../../services/auth/sessions";
 import { VerifyPinStep } from "../shared/VerifyPinStep";
 
 export function ParentLoginScreen(): ReactElement {
   const navigation = useAppNavigation();
+  const { isShort } = useCompactLayout();
   const [keepLoggedIn, setKeepLoggedIn] = useState(false);
   const setSession = useAppStore((state) => state.setSession);
   const login = useCommand(logInAsParent, { onSuccess: setSession });
@@ -26,7 +28,7 @@ export function ParentLoginScreen(): ReactElement {
       }
       onVerified={(pin) => login.run(pin, keepLoggedIn)}
     >
-      <Card style={styles.card}>
+      <Card isList style={isShort && styles.shortCard}>
         <SwitchRow label="Keep me logged in" value={keepLoggedIn} onChange={setKeepLoggedIn} />
       </Card>
     </VerifyPinStep>
@@ -34,5 +36,5 @@ export function ParentLoginScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 0 },
+  shortCard: { paddingVertical: 0 },
 });

@@ -41,7 +41,7 @@ function DecisionStep({
       <Intro
         artwork={!isShort && <EmptyArtwork subject="requests" size={200} />}
         title="What do you say?"
-        message="Your PIN covers this one request and nothing else."
+        message="Your PIN covers only this request."
       />
       <RequestDecisionCard
         pendingRequest={pendingRequest}

@@ -28,7 +28,7 @@ export function RequestsScreen({ route }: ScreenProps<"Requests">): ReactElement
   function renderPendingRequest(pendingRequest: PendingRequest): ReactElement {
     const { id, reason } = pendingRequest.request;
     return (
-      <Card key={id}>
+      <Card key={id} isActionable>
         <RequestRow pendingRequest={pendingRequest} />
         <ButtonPair
           primary={{

@@ -31,7 +31,7 @@ export function WelcomeScreen(): ReactElement {
         <Intro
           artwork={<WelcomeArtwork size={isShort ? 112 : 272} />}
           title={"Pocket money\nthat adds up"}
-          message="You keep the real cash. Oinkpot keeps the count."
+          message={"Parents keep the real cash.\nOinkpot keeps the count."}
         />
       </Entrance>
       <Entrance index={2}>

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { AppText } from "../../components/common/AppText";
 import { Column } from "../../components/common/Flex";
 import { AmountField } from "../../components/forms/AmountField";
 import { FormScreen } from "../../components/forms/FormScreen";
@@ -17,6 +16,7 @@ import { useDisclosure } from "../../hooks/useDisclosure";
 import type { ScreenProps } from "../../navigation/routes";
 import { getFieldError } from "../../text/errorMessages";
 import { RemoveWishSheet } from "../shared/RemoveWishSheet";
+import { ShopLink } from "./ShopLink";
 import { useWishFormScreen } from "./useWishFormScreen";
 
 const ICON_OPTIONS = WISH_ICONS.map((icon) => ({
@@ -43,12 +43,8 @@ export function WishFormScreen({ route }: ScreenProps<"WishForm">): ReactElement
     >
       {fetchedPrice || unreachableUrl ? <FetchOutcomeBanner price={fetchedPrice} /> : null}
       <Column gap="sm" style={styles.preview}>
-        <WishPicture wishItem={values} size={isShort ? 64 : 132} />
-        {values.url !== null && (
-          <AppText selectable variant="caption" color="muted" numberOfLines={1} style={styles.url}>
-            {values.url}
-          </AppText>
-        )}
+        <WishPicture wishItem={values} size={isShort ? 64 : 112} />
+        {values.url !== null && <ShopLink url={values.url} />}
       </Column>
       <TextField
         label="What is it?"
@@ -81,5 +77,4 @@ export function WishFormScreen({ route }: ScreenProps<"WishForm">): ReactElement
 
 const styles = StyleSheet.create({
   preview: { alignItems: "center" },
-  url: { maxWidth: "100%" },
 });

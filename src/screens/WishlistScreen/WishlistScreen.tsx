@@ -20,6 +20,11 @@ export function WishlistScreen({ route }: ScreenProps<"Wishlist">): ReactElement
   const { navigate, goBack } = useAppNavigation();
   const { child, ageView, rows, getWishAction } = useWishlistScreen(childId);
   const [removalItem, setRemovalItem] = useState<WishItem | null>(null);
+  const linkAction: ButtonAction = {
+    label: "Add from link",
+    icon: "link",
+    onPress: () => navigate("WishLink", { childId }),
+  };
   const manualAction: ButtonAction = {
     label: "Add by hand",
     icon: "create-outline",
@@ -44,14 +49,7 @@ export function WishlistScreen({ route }: ScreenProps<"Wishlist">): ReactElement
     <TabHeader
       title="Wishlist"
       leading={useIsParent() && <IconButton icon="chevron-back" accessibilityLabel="Back" onPress={goBack} />}
-      trailing={
-        <Button
-          label="Add from link"
-          icon="link"
-          size="small"
-          onPress={() => navigate("WishLink", { childId })}
-        />
-      }
+      trailing={rows.length > 0 && <Button {...linkAction} size="small" />}
     />
   );
   if (rows.length === 0) {
@@ -61,7 +59,8 @@ export function WishlistScreen({ route }: ScreenProps<"Wishlist">): ReactElement
           subject="wishlist"
           title="No wishes yet"
           message="Paste a link from a shop, and we'll fill in the picture and price."
-          action={manualAction}
+          action={linkAction}
+          secondaryAction={manualAction}
         />
       </Screen>
     );

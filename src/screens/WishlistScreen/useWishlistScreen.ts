@@ -9,6 +9,7 @@ import { useToast } from "../../hooks/useToast";
 import { getChildOverview } from "../../services/children/childQueries";
 import { createSpendRequest } from "../../services/requests/requestCommands";
 import { getActiveWishes, getBoughtWishItems, type ActiveWish } from "../../services/wishes/wishQueries";
+import { PARENT_AGE_VIEW } from "../../text/ageViewLabels";
 
 export type WishlistRow =
   | ({ kind: "active" } & ActiveWish)
@@ -57,7 +58,7 @@ export function useWishlistScreen(childId: string): WishlistScreenState {
   }));
   return {
     child,
-    ageView: isParent ? "standard" : ageView,
+    ageView: isParent ? PARENT_AGE_VIEW : ageView,
     rows: [...activeRows, ...boughtRows],
     getWishAction,
   };
