@@ -17,3 +17,7 @@ export function insertBadgeUnlocks(database: Database, unlocks: BadgeUnlock[]): 
 export function updateBadgeUnlock(database: Database, unlockId: string, changes: Partial<BadgeUnlock>): void {
   updateRow(database, "badgeUnlocks", unlockId, changes);
 }
+
+export function deleteBadgeUnlocksSince(database: Database, childId: string, timestamp: number): void {
+  database.runSync("DELETE FROM badgeUnlocks WHERE childId = ? AND unlockedAt >= ?", [childId, timestamp]);
+}

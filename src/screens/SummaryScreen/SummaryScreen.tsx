@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { MonthColumns } from "../../components/charts/MonthColumns";
 import { MonthSummaryCard } from "../../components/charts/MonthSummaryCard";
 import { AppText } from "../../components/common/AppText";
+import { EmptyState } from "../../components/common/EmptyState";
 import { Column, Row } from "../../components/common/Flex";
 import { IconButton } from "../../components/common/IconButton";
 import { Screen } from "../../components/common/Screen";
@@ -13,12 +14,23 @@ import { useSummaryScreen } from "./useSummaryScreen";
 
 export function SummaryScreen({ route }: ScreenProps<"Summary">): ReactElement {
   const { formatMonth } = useFormatter();
-  const { summary, pageSummaries, hasEarlierMonth, hasLaterMonth, selectMonth } = useSummaryScreen(
-    route.params.childId,
-  );
+  const { isLedgerEmpty, summary, pageSummaries, hasEarlierMonth, hasLaterMonth, selectMonth } =
+    useSummaryScreen(route.params.childId);
   const { month } = summary;
+  const header = <BackHeader title="Monthly summary" />;
+  if (isLedgerEmpty) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          subject="ledger"
+          title="Nothing to add up yet"
+          message="Each month's money in, spending and saving will appear here."
+        />
+      </Screen>
+    );
+  }
   return (
-    <Screen header={<BackHeader title="Monthly summary" />}>
+    <Screen header={header}>
       <MonthColumns summaries={pageSummaries} selectedMonth={month} onSelect={selectMonth} />
       <Row gap="sm">
         <Column isFilling>

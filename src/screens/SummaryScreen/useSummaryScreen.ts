@@ -1,14 +1,19 @@
 import { differenceInCalendarMonths } from "date-fns/differenceInCalendarMonths";
 import { useState } from "react";
-import { toDate, toLocalMonth, type LocalMonth } from "../../domain/localDate";
+import { shiftMonth, toDate, toLocalMonth, type LocalMonth } from "../../domain/localDate";
 import type { MonthlySummary } from "../../domain/monthlySummary";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useQuery } from "../../hooks/useQuery";
-import { getMonthlySummaries, getMonthlySummary } from "../../services/ledger/ledgerQueries";
+import {
+  findFirstLedgerMonth,
+  getMonthlySummaries,
+  getMonthlySummary,
+} from "../../services/ledger/ledgerQueries";
 
 const MONTHS_PER_PAGE = 6;
 
 interface SummaryScreenState {
+  isLedgerEmpty: boolean;
   summary: MonthlySummary;
   /** The page of months that holds the selected one, oldest first. */
   pageSummaries: MonthlySummary[];
@@ -17,19 +22,25 @@ interface SummaryScreenState {
   selectMonth(month: LocalMonth): void;
 }
 
+/** Pages count back from `currentMonth`. */
+function listPageMonths(selectedMonth: LocalMonth, currentMonth: LocalMonth): LocalMonth[] {
+  const monthsBack = differenceInCalendarMonths(toDate(currentMonth), toDate(selectedMonth));
+  const lastMonth = shiftMonth(selectedMonth, monthsBack % MONTHS_PER_PAGE);
+  return Array.from({ length: MONTHS_PER_PAGE }, (_, index) =>
+    shiftMonth(lastMonth, index + 1 - MONTHS_PER_PAGE),
+  );
+}
+
 export function useSummaryScreen(childId: string): SummaryScreenState {
   const currentMonth = toLocalMonth(useFormatter().today);
   const [selectedMonth, selectMonth] = useState(currentMonth);
-  const selectedIndex = Math.max(differenceInCalendarMonths(toDate(currentMonth), toDate(selectedMonth)), 0);
-  const pageStartIndex = selectedIndex - (selectedIndex % MONTHS_PER_PAGE);
-  const pageEndIndex = pageStartIndex + MONTHS_PER_PAGE;
-  // The extra month tells whether an earlier page exists.
-  const summaries = useQuery(getMonthlySummaries, childId, pageEndIndex + 1);
+  const firstMonth = useQuery(findFirstLedgerMonth, childId);
   return {
+    isLedgerEmpty: firstMonth === null,
     summary: useQuery(getMonthlySummary, childId, selectedMonth),
-    pageSummaries: summaries.slice(pageStartIndex, pageEndIndex).reverse(),
-    hasEarlierMonth: selectedIndex < summaries.length - 1,
-    hasLaterMonth: selectedIndex > 0,
+    pageSummaries: useQuery(getMonthlySummaries, childId, listPageMonths(selectedMonth, currentMonth)),
+    hasEarlierMonth: firstMonth !== null && firstMonth < selectedMonth,
+    hasLaterMonth: selectedMonth < currentMonth,
     selectMonth,
   };
 }

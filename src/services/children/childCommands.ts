@@ -80,6 +80,6 @@ export async function removeChild(
   }
   deleteChild(context.database, childId);
   deleteUnreferencedImages(context);
-  // The deletion has committed, and a hash that a failing store keeps belongs to no profile.
-  await Promise.allSettled([deletePin(context, childId)]);
+  // The cache can hold a shared statement. The deletion has committed, so neither failure is reported.
+  await Promise.allSettled([deletePin(context, childId), context.adapters.fileTransfer.clearCache()]);
 }

@@ -1,5 +1,5 @@
 import { getSampleDates, type HistoryRange } from "../../domain/historyRange";
-import { shiftMonth, toLocalMonth, type LocalMonth } from "../../domain/localDate";
+import { toLocalMonth, type LocalMonth } from "../../domain/localDate";
 import { summarizeMonth, type MonthlySummary } from "../../domain/monthlySummary";
 import {
   EMPTY_LEDGER_FILTER,
@@ -71,16 +71,17 @@ export function getMonthlySummary(
   return summarizeMonth(month, listCategoryFlows(context.database, childId, month));
 }
 
-/** Up to `limit` months, newest first, from the current month back to the month of the first transaction. */
 export function getMonthlySummaries(
   context: ServiceContext,
   childId: string,
-  limit: number,
+  months: LocalMonth[],
 ): MonthlySummary[] {
+  return months.map((month) => getMonthlySummary(context, childId, month));
+}
+
+/** Null for an empty ledger. */
+export function findFirstLedgerMonth(context: ServiceContext, childId: string): LocalMonth | null {
   assertOwnerOrParent(context.session, childId);
-  const today = getToday(context);
-  const firstMonth = toLocalMonth(findFirstTransactionDate(context.database, childId) ?? today);
-  return Array.from({ length: limit }, (_, index) => shiftMonth(toLocalMonth(today), -index))
-    .filter((month, index) => index === 0 || month >= firstMonth)
-    .map((month) => getMonthlySummary(context, childId, month));
+  const firstDate = findFirstTransactionDate(context.database, childId);
+  return firstDate === null ? null : toLocalMonth(firstDate);
 }

@@ -1,7 +1,8 @@
 import type { Child } from "../../domain/child";
-import { getEarlierDate, shiftDate, toLocalDate, type LocalDate } from "../../domain/localDate";
+import { getEarlierDate, shiftDate, toDate, toLocalDate, type LocalDate } from "../../domain/localDate";
 import { ServiceError } from "../../domain/ServiceError";
 import { listAllowanceRulesOfChild, updateAllowanceRule } from "../../repositories/allowanceRules";
+import { deleteBadgeUnlocksSince } from "../../repositories/badgeUnlocks";
 import { listChildren, recomputeBalance } from "../../repositories/children";
 import { getHousehold, updateHousehold } from "../../repositories/households";
 import { findInterestRule, replaceInterestRule } from "../../repositories/interestRules";
@@ -10,6 +11,7 @@ import {
   sumAutomaticTransactionsAfter,
 } from "../../repositories/transactions";
 import { assertParent } from "../auth/authorization";
+import { unlockEarnedBadges } from "../badges/badgeProgress";
 import { rescheduleFutureChores } from "../chores/choreSuccessors";
 import { getToday, runInTransaction, type ServiceContext } from "../context";
 import { processDuePayments } from "./duePayments";
@@ -43,6 +45,13 @@ export function getFuturePayments(context: ServiceContext): FuturePayments[] {
       return { child, ...total, spentMinor: Math.max(total.amountMinor - child.balanceMinor, 0) };
     })
     .filter((payments) => payments.transactionCount > 0);
+}
+
+/** A badge unlocked under the wrong clock stays only if it is also earned today. */
+function reassessFutureBadges(context: ServiceContext, childId: string): void {
+  const firstImplausibleDate = shiftDate(getLastPlausibleDate(context), 1);
+  deleteBadgeUnlocksSince(context.database, childId, toDate(firstImplausibleDate).getTime());
+  unlockEarnedBadges(context, childId);
 }
 
 function resumeRulesFromToday(context: ServiceContext, childId: string): void {
@@ -91,6 +100,7 @@ export function deleteFutureTransactions(context: ServiceContext): void {
     for (const child of listChildren(context.database)) {
       deleteAutomaticTransactionsAfter(context.database, child.id, getLastPlausibleDate(context));
       recomputeBalance(context.database, child.id);
+      reassessFutureBadges(context, child.id);
       resumeRulesFromToday(context, child.id);
       processDuePayments(context, child.id);
     }

@@ -36,6 +36,7 @@ import {
   reverseTransaction,
 } from "../../../src/services/ledger/ledgerCommands";
 import {
+  findFirstLedgerMonth,
   getLedgerPage,
   getMonthlySummaries,
   getMonthlySummary,
@@ -178,7 +179,8 @@ const OWNER_OR_PARENT_OPERATIONS: Operations = {
   getChildOverview: (context) => getChildOverview(context, childId),
   getChoreGroups: (context) => getChoreGroups(context, childId, 10),
   getLedgerPage: (context) => getLedgerPage(context, childId, EMPTY_LEDGER_FILTER, null),
-  getMonthlySummaries: (context) => getMonthlySummaries(context, childId, 6),
+  getMonthlySummaries: (context) => getMonthlySummaries(context, childId, ["2027-01"]),
+  findFirstLedgerMonth: (context) => findFirstLedgerMonth(context, childId),
   getMonthlySummary: (context) => getMonthlySummary(context, childId, "2027-01"),
   getRecentEntries: (context) => getRecentEntries(context, childId),
   getSavingsHistory: (context) => getSavingsHistory(context, childId, "all"),

@@ -125,6 +125,14 @@ describe("removeChild", () => {
     expect(imageStorage.listFileNames()).toEqual([]);
   });
 
+  it("clears the cached copies of shared files", async () => {
+    const childId = insertChild(context, { name: "Mia" });
+
+    await removeChild(context, childId, "Mia");
+
+    expect(context.adapters.fileTransfer.clearCacheCallCount).toBe(1);
+  });
+
   it("deletes the child's PIN", async () => {
     const childId = insertChild(context, { name: "Mia" });
     await changeChildPin(createChildContext(context, childId), childId, { currentPin: "", newPin: "1357" });

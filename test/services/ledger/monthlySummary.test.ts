@@ -1,5 +1,9 @@
 import { reverseTransaction } from "../../../src/services/ledger/ledgerCommands";
-import { getMonthlySummaries, getMonthlySummary } from "../../../src/services/ledger/ledgerQueries";
+import {
+  findFirstLedgerMonth,
+  getMonthlySummaries,
+  getMonthlySummary,
+} from "../../../src/services/ledger/ledgerQueries";
 import { createParentContext, type TestContext } from "../../support/contexts";
 import { insertChild, insertTransaction } from "../../support/factories";
 
@@ -35,7 +39,7 @@ it("leaves out a reversed transaction and its reversal in a later month", () => 
 
   reverseTransaction(context, transactionId);
 
-  expect(getMonthlySummaries(context, childId, 6)).toMatchObject([
+  expect(getMonthlySummaries(context, childId, ["2027-02", "2027-01"])).toMatchObject([
     { month: "2027-02", incomeMinor: 0, spentMinor: 0, savedRatio: null },
     { month: "2027-01", incomeMinor: 0, spentMinor: 0, savedRatio: null },
   ]);
@@ -58,14 +62,10 @@ it("reports a share of zero when spending exceeds the month's income", () => {
   expect(getMonthlySummary(context, childId, "2027-02")).toMatchObject({ incomeMinor: 100, savedRatio: 0 });
 });
 
-it("lists at most `limit` months, newest first", () => {
+it("finds the month of the first transaction", () => {
   context.adapters.clock.setDate("2026-03-01");
   insertTransaction(context, { childId });
   context.adapters.clock.setDate("2027-01-31");
 
-  expect(getMonthlySummaries(context, childId, 3).map((summary) => summary.month)).toEqual([
-    "2027-01",
-    "2026-12",
-    "2026-11",
-  ]);
+  expect(findFirstLedgerMonth(context, childId)).toBe("2026-03");
 });

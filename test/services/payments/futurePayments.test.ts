@@ -1,3 +1,4 @@
+import { getBadges } from "../../../src/services/badges/badges";
 import { runCatchUp } from "../../../src/services/catchUp";
 import { getChoreGroups } from "../../../src/services/chores/choreQueries";
 import { markChoreDone } from "../../../src/services/chores/choreWorkflow";
@@ -145,4 +146,16 @@ it("deletes no real payment under a clock that has reset to before setup", async
 
   expect(getFuturePayments(context)).toEqual([]);
   expect(dumpDatabase(context)).toEqual(expectedDump);
+});
+
+it("locks a badge again that only the future payments earned", async () => {
+  const context = await createParentContext();
+  const childId = insertChild(context, { balanceMinor: 100 });
+  insertAllowanceRule(context, { childId, amountMinor: 200 });
+  runCatchUpOn(context, "2027-03-01");
+  context.adapters.clock.setDate("2027-01-08");
+
+  deleteFutureTransactions(context);
+
+  expect(getBadges(context, childId).unlocked.map((unlock) => unlock.badgeKey)).toEqual(["first_coin"]);
 });
