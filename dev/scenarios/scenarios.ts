@@ -35,6 +35,10 @@ export const SCENARIOS: Record<string, Scenario> = {
   extremes: { label: "Extremes", seed: (adapters) => replayHistories(adapters, "EUR", EXTREME_HISTORIES) },
   yen: { label: "Japanese yen", seed: (adapters) => replayHistories(adapters, "JPY", DEMO_HISTORIES) },
   "wrong-clock": { label: "Wrong clock", seed: seedWrongClock },
+  "newer-database": {
+    label: "Start-up error",
+    seed: async ({ databaseFile }) => databaseFile.openDatabase().execSync("PRAGMA user_version = 999"),
+  },
   usual: { label: "5,000 entries", seed: (adapters) => seedGeneratedHousehold(adapters, 1) },
   "ten-times": { label: "50,000 entries", seed: (adapters) => seedGeneratedHousehold(adapters, 10) },
 };

@@ -2,26 +2,46 @@ import type { Page } from "@playwright/test";
 import axe from "axe-core";
 import { expect, test } from "../e2e/support/fixtures";
 
+const RENDER_DELAY_MS = 150;
 const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
 
 async function listAccessibilityViolations(page: Page) {
   if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
-  const { violations } = await page.evaluate<axe.AxeResults>(`axe.run({ runOnly: ${JSON.stringify(WCAG_TAGS)}, resultTypes: ["violations"] })`);
+  const { violations } = await page.evaluate<axe.AxeResults>(
+    `axe.run({ runOnly: ${JSON.stringify(WCAG_TAGS)}, resultTypes: ["violations"] })`,
+  );
   return violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html.slice(0, 200)}`);
 }
 
 /** Saves the current state in light and dark. */
-export async function saveScreenshots(page: Page, name: string, inspectScheme?: () => Promise<void>) {
+async function saveScreenshots(page: Page, name: string, inspectScheme?: () => Promise<void>) {
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
-    await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+    // The page learns of the new scheme on its next frame, which a screenshot forces.
+    await page.screenshot({ clip: { x: 0, y: 0, width: 1, height: 1 } });
+    await page.waitForTimeout(RENDER_DELAY_MS);
     const path = `screenshots/${test.info().project.name}-${colorScheme}/${name}.png`;
     await page.screenshot({ path, animations: "disabled" });
     await inspectScheme?.();
   }
 }
 
-/** Also checks both colour schemes with axe-core, which takes too long for a state that ends by itself. */
+/** Captures a transient state, by stopping the page's timers `elapsedMs` after `action`. */
+export async function capturePaused(
+  page: Page,
+  name: string,
+  elapsedMs: number,
+  action: () => Promise<void>,
+) {
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
+  await action();
+  await page.waitForTimeout(RENDER_DELAY_MS);
+  await page.clock.runFor(elapsedMs);
+  await saveScreenshots(page, name);
+  await page.clock.resume();
+}
+
+/** Also checks both colour schemes with axe-core, which needs running timers. */
 export async function captureState(page: Page, name: string) {
   await saveScreenshots(page, name, async () => {
     expect.soft(await listAccessibilityViolations(page), `accessibility of ${name}`).toEqual([]);

@@ -14,7 +14,10 @@ async function captureTabs(page: Page, prefix: string, tabNames: string[]) {
 /** Opens the detail screen of the child at `index` on Parent Home. */
 async function openChildDetail(page: Page, index: number) {
   await openTab(page, "Home");
-  const label = await page.getByRole("button", { name: /^Add money for / }).nth(index).getAttribute("aria-label");
+  const label = await page
+    .getByRole("button", { name: /^Add money for / })
+    .nth(index)
+    .getAttribute("aria-label");
   await page.getByText(label!.replace("Add money for ", ""), { exact: true }).first().click();
 }
 
@@ -58,7 +61,6 @@ for (const index of [0, 1, 2]) {
     await logInAsParent(page);
     await openChildDetail(page, index);
     await pressButton(page, /^Hand to/);
-    if (index === 0) await captureState(page, "extreme-badge-celebration");
     await dismissBadges(page);
     await captureScrolled(page, `extreme-child${index}-home`);
     await captureTabs(page, `extreme-child${index}`, ["Wishlist", "My Chores"]);
@@ -80,4 +82,18 @@ test("wrong clock", async ({ page }) => {
   await captureState(page, "error-wrong-clock");
   await pressButton(page, "Put it right");
   await captureState(page, "error-wrong-clock-sheet");
+});
+
+test("badge celebration", async ({ page }) => {
+  await openPreview(page, { scenario: "new-child" });
+  await logInAsParent(page);
+  for (const label of ["Add money for Mia", "€5", "Add €5.00", "Log out", "Mia"])
+    await pressButton(page, label);
+  await captureState(page, "child-badge-celebration");
+});
+
+test("start-up error", async ({ page }) => {
+  await openPreview(page, { scenario: "newer-database" });
+  await page.getByRole("button", { name: "Try again" }).waitFor();
+  await captureState(page, "error-startup");
 });

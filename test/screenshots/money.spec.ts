@@ -1,7 +1,15 @@
-import { fillAmount, fillField, findControl, logInAsParent, openTab, pressButton, pressKeys } from "../e2e/support/actions";
+import {
+  fillAmount,
+  fillField,
+  findControl,
+  logInAsParent,
+  openTab,
+  pressButton,
+  pressKeys,
+} from "../e2e/support/actions";
 import { test } from "../e2e/support/fixtures";
 import { openPreview } from "../e2e/support/openPreview";
-import { captureScrolled, captureState, saveScreenshots } from "./capture";
+import { capturePaused, captureScrolled, captureState } from "./capture";
 
 test.beforeEach(async ({ page }) => {
   await openPreview(page, { scenario: "demo" });
@@ -14,8 +22,7 @@ test("home and transactions @main", async ({ page }) => {
   await pressKeys(page, "10");
   await fillField(page, "Note", "From Grandma");
   await captureState(page, "money-transaction-form");
-  await pressButton(page, "Add €10.00");
-  await saveScreenshots(page, "money-smash");
+  await capturePaused(page, "money-smash", 900, () => pressButton(page, "Add €10.00"));
   await pressButton(page, "Take money from Leo");
   await captureState(page, "money-transaction-form-empty");
   await pressKeys(page, "80");
@@ -32,7 +39,10 @@ test("child detail and ledger @main", async ({ page }) => {
   await pressButton(page, "Back");
   await pressButton(page, "Search or export");
   await captureState(page, "money-ledger");
-  await page.getByRole("button", { name: /Gift ·/ }).first().click();
+  await page
+    .getByRole("button", { name: /Gift ·/ })
+    .first()
+    .click();
   await captureState(page, "money-ledger-entry");
   await pressButton(page, "Close");
   await fillField(page, "Search notes", "zzz");

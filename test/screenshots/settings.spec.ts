@@ -1,8 +1,16 @@
 import { DEMO_PIN } from "../../dev/scenarios/demoPin";
-import { fillField, findControl, findText, logInAsParent, openTab, pressButton, pressKeys } from "../e2e/support/actions";
+import {
+  fillField,
+  findControl,
+  findText,
+  logInAsParent,
+  openTab,
+  pressButton,
+  pressKeys,
+} from "../e2e/support/actions";
 import { test } from "../e2e/support/fixtures";
 import { openPreview } from "../e2e/support/openPreview";
-import { captureScrolled, captureState } from "./capture";
+import { capturePaused, captureScrolled, captureState } from "./capture";
 
 test.beforeEach(async ({ page }) => {
   await openPreview(page, { scenario: "demo" });
@@ -28,10 +36,20 @@ test("settings", async ({ page }) => {
   await captureState(page, "settings-currency");
 });
 
+test("denied notifications", async ({ page }) => {
+  await page.evaluate(() => localStorage.setItem("notificationPermission", '"denied"'));
+  await findControl(page, "switch", "Payday").click();
+  await findControl(page, "button", "Open phone settings").scrollIntoViewIfNeeded();
+  await captureState(page, "settings-permission-denied");
+});
+
 test("backup and restore", async ({ page }) => {
   await pressButton(page, /^Save a backup/);
   await captureState(page, "settings-backup");
-  const [download] = await Promise.all([page.waitForEvent("download"), pressKeys(page, DEMO_PIN)]);
+  const [download] = await Promise.all([
+    page.waitForEvent("download"),
+    capturePaused(page, "settings-backup-loading", 20, () => pressKeys(page, DEMO_PIN)),
+  ]);
   await pressButton(page, "Restore a backup");
   await pressKeys(page, DEMO_PIN);
   page.once("filechooser", (chooser) => chooser.setFiles("package.json"));

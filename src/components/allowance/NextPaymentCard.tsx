@@ -26,19 +26,19 @@ export function NextPaymentCard({ paymentRules }: { paymentRules: ChildPaymentRu
           <AppText variant="label" color="onGradient">
             {payment ? "Next payday" : "No payday yet"}
           </AppText>
-          <AppText variant="title" color="onGradient">
+          <AppText variant={isNarrow ? "heading" : "title"} color="onGradient">
             {payment ? describePayment(payment, formatter) : "Set it once"}
           </AppText>
           <AppText variant="caption" color="onGradient">
             {payment ? `For ${recipients}` : "Oinkpot adds it on every payday."}
           </AppText>
         </Column>
-        <EmptyArtwork subject="allowance" size={isNarrow ? 88 : 120} />
+        <EmptyArtwork subject="allowance" size={isNarrow ? 80 : 104} />
       </Row>
     </GradientCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: SPACING.sm, paddingRight: SPACING.md },
+  card: { paddingVertical: SPACING.md, paddingRight: SPACING.md },
 });

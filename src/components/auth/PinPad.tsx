@@ -39,6 +39,7 @@ interface PinPadProps extends PinPadContent {
 
 export function PinPad(props: PinPadProps): ReactElement {
   const { pin, length, errorMessage, lockoutMessage, onChange } = props;
+  const artwork = props.artwork ?? <IconTile icon="key" size={76} />;
   const { isShort } = useCompactLayout();
 
   function pressKey(key: KeypadKey): void {
@@ -46,25 +47,10 @@ export function PinPad(props: PinPadProps): ReactElement {
     else if (pin.length < length.maxLength) onChange(pin + key);
   }
 
-  // A short screen has room for the keypad only with the title in the header.
   return (
-    <Screen
-      header={<StackHeader title={isShort ? props.title : undefined} onBack={props.onBack} />}
-      contentStyle={isShort && styles.shortContent}
-    >
-      <Column gap={isShort ? "xs" : "lg"} style={styles.prompt}>
-        {!isShort && (
-          <Intro
-            artwork={props.artwork ?? <IconTile icon="key" size={76} />}
-            title={props.title}
-            message={props.message}
-          />
-        )}
-        {isShort && props.message ? (
-          <AppText variant="caption" color="muted" align="center">
-            {props.message}
-          </AppText>
-        ) : null}
+    <Screen header={<StackHeader onBack={props.onBack} />} contentStyle={isShort && styles.shortContent}>
+      <Column gap={isShort ? "sm" : "lg"} style={styles.prompt}>
+        <Intro artwork={!isShort && artwork} title={props.title} message={props.message} />
         {lockoutMessage ? (
           <Banner tone="gold" icon="time" text={lockoutMessage} />
         ) : (

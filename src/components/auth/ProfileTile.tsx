@@ -11,6 +11,8 @@ import { Row } from "../common/Flex";
 import { GradientCard } from "../common/GradientCard";
 import { Icon } from "../common/Icon";
 
+const MAX_LARGE_NAME_LENGTH = 12;
+
 function usePictureSize(): number {
   return useCompactLayout().isShort ? 76 : 108;
 }
@@ -27,7 +29,12 @@ export function ChildProfileTile({
     <Card accessibilityLabel={label} onPress={onPress} style={styles.tile}>
       <Avatar child={profile} size={usePictureSize()} />
       <Row gap="xs" style={styles.name}>
-        <AppText variant="heading" align="center" numberOfLines={3} style={styles.name}>
+        <AppText
+          variant={profile.name.length > MAX_LARGE_NAME_LENGTH ? "smallButton" : "heading"}
+          align="center"
+          numberOfLines={3}
+          style={styles.name}
+        >
           {profile.name}
         </AppText>
         {profile.hasPin && <Icon name="lock-closed" size={15} color="muted" />}

@@ -66,7 +66,6 @@ const styles = StyleSheet.create({
   centered: { justifyContent: "center" },
   column: {
     flex: 1,
-    maxWidth: 84,
     alignItems: "center",
     gap: SPACING.sm,
     paddingVertical: SPACING.sm,

@@ -50,9 +50,7 @@ export function SavingsChart({ points, projection, childColor }: SavingsChartPro
 
   const axisPoints = [...points.slice(0, 1), ...points.slice(-1), ...(projection?.points.slice(-1) ?? [])];
   const description = axisPoints.map((point) => describePoint(point, formatter)).join(". ");
-  const hint = projection
-    ? `Dashed line: on the way to ${projection.wishItem.title}`
-    : "Touch the chart to see any day";
+  const hint = projection ? `Next goal: ${projection.wishItem.title}` : "Touch the chart to see any day";
   return (
     <Column gap="xs">
       <AppText

@@ -1,6 +1,12 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AVATAR_ICONS, CHILD_COLORS, type ChildIdentity } from "../../domain/child";
+import {
+  AVATAR_ICONS,
+  CHILD_COLORS,
+  type AvatarIcon,
+  type ChildColor,
+  type ChildIdentity,
+} from "../../domain/child";
 import { RADII } from "../../theme/layout";
 import { useTheme } from "../../theme/useTheme";
 import { AvatarDrawing } from "../artwork/AvatarDrawing";
@@ -15,33 +21,34 @@ interface AppearanceFieldsProps {
   onChange(changes: Partial<Appearance>): void;
 }
 
-const PICTURE_SIZE = 44;
+const AVATAR_OPTIONS = AVATAR_ICONS.map((icon) => ({ value: icon, label: icon }));
+const COLOR_OPTIONS = CHILD_COLORS.map((color) => ({ value: color, label: color }));
 
 export function AppearanceFields({ appearance, onChange }: AppearanceFieldsProps): ReactElement {
   const { childColors } = useTheme();
-  const avatarOptions = AVATAR_ICONS.map((icon) => ({
-    value: icon,
-    label: icon,
-    picture: (
+
+  function renderAvatar(icon: AvatarIcon, size: number): ReactElement {
+    return (
       <View style={styles.circle}>
-        <AvatarDrawing icon={icon} size={PICTURE_SIZE} />
+        <AvatarDrawing icon={icon} size={size} />
       </View>
-    ),
-  }));
-  const colorOptions = CHILD_COLORS.map((color) => ({
-    value: color,
-    label: color,
-    picture: (
-      <View style={styles.circle}>
+    );
+  }
+
+  function renderSwatch(color: ChildColor, size: number): ReactElement {
+    return (
+      <View style={[styles.circle, { width: size, height: size }]}>
         <GradientFill gradient={childColors[color].vividGradient} />
       </View>
-    ),
-  }));
+    );
+  }
+
   return (
     <>
       <PictureGrid
         label="Picture"
-        options={avatarOptions}
+        options={AVATAR_OPTIONS}
+        renderPicture={renderAvatar}
         value={appearance.avatarUri === null ? appearance.avatarIcon : null}
         onSelect={(avatarIcon) => onChange({ avatarIcon, avatarUri: null })}
       />
@@ -51,7 +58,8 @@ export function AppearanceFields({ appearance, onChange }: AppearanceFieldsProps
       />
       <PictureGrid
         label="Colour"
-        options={colorOptions}
+        options={COLOR_OPTIONS}
+        renderPicture={renderSwatch}
         value={appearance.color}
         onSelect={(color) => onChange({ color })}
       />
@@ -60,5 +68,5 @@ export function AppearanceFields({ appearance, onChange }: AppearanceFieldsProps
 }
 
 const styles = StyleSheet.create({
-  circle: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: RADII.pill, overflow: "hidden" },
+  circle: { borderRadius: RADII.pill, overflow: "hidden" },
 });

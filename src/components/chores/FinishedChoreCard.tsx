@@ -27,11 +27,12 @@ export function FinishedChoreCard({
         chore={chore}
         child={child}
         subtitle={`${child.name} · ${describeChoreDate(chore, formatter)}\nMakes ${balanceAfter} in the pot`}
-      >
-        <AmountText variant="heading" color="mint">
-          {formatter.formatSignedMoney(chore.rewardMinor)}
-        </AmountText>
-      </ChoreRow>
+        trailing={
+          <AmountText variant="heading" color="mint" align="right">
+            {formatter.formatSignedMoney(chore.rewardMinor)}
+          </AmountText>
+        }
+      />
       <DecisionButtons
         title={chore.title}
         onApprove={onApprove}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 import type { Chore } from "../../domain/chore";
 import { useFormatter } from "../../hooks/useFormatter";
 import type { DecidedChore } from "../../repositories/chores";
@@ -8,10 +8,11 @@ import { describeUpcomingDate } from "../../text/scheduleLabels";
 import { Button } from "../common/Button";
 import { Section } from "../common/Section";
 import { StatusPill } from "../common/StatusPill";
+import type { ChoreRowSlots } from "./ChoreRow";
 
 interface InactiveChoreSectionsProps {
   groups: ChoreGroups;
-  renderRow(chore: Chore, detail: string, status?: ReactNode): ReactElement;
+  renderRow(chore: Chore, detail: string, slots?: ChoreRowSlots): ReactElement;
   onShowMore(): void;
 }
 
@@ -33,7 +34,7 @@ export function InactiveChoreSections({
     ) : (
       <StatusPill tone="neutral" icon="arrow-undo" label="Undone" />
     );
-    return renderRow(chore, describeChoreDate(chore, formatter), status);
+    return renderRow(chore, describeChoreDate(chore, formatter), { trailing: status });
   }
 
   return (

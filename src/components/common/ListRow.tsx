@@ -9,7 +9,16 @@ import { Surface, type SurfaceProps } from "./Surface";
 
 // Below these widths, at a font scale of 1, `actions` and `trailing` wrap onto a line of their own.
 const MIN_CONTENT_WIDTH = 140;
-const MIN_TEXT_WIDTH = 80;
+const TEXT_WIDTH_RANGE = { min: 80, max: 150 };
+const WIDTH_PER_TITLE_CHARACTER = 5.5;
+
+/** A longer title claims more width, so that it does not become a narrow column. */
+function getMinTextWidth(title: string): number {
+  return Math.min(
+    Math.max(title.length * WIDTH_PER_TITLE_CHARACTER, TEXT_WIDTH_RANGE.min),
+    TEXT_WIDTH_RANGE.max,
+  );
+}
 
 interface ListRowProps extends Pick<SurfaceProps, "onPress" | "accessibilityLabel"> {
   title: string;
@@ -43,7 +52,7 @@ export function ListRow({
       <Surface style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]} {...surfaceProps}>
         {leading}
         <View style={styles.body}>
-          <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <View style={[styles.text, { flexBasis: getMinTextWidth(title) * fontScale }]}>
             <AppText variant={titleVariant} color={titleColor}>
               {title}
             </AppText>

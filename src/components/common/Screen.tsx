@@ -52,6 +52,8 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}
+            // Lets a hardware keyboard scroll a screen that holds only text.
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, !footer && bottomStyle, contentStyle]}
           >

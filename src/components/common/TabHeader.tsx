@@ -4,6 +4,8 @@ import { useCompactLayout } from "../../hooks/useCompactLayout";
 import { CONTROL_HEIGHT, SPACING } from "../../theme/layout";
 import { AppText } from "./AppText";
 
+const MAX_LARGE_TITLE_LENGTH = 15;
+
 interface TabHeaderProps {
   title: string;
   overline?: string;
@@ -22,7 +24,11 @@ export function TabHeader({ title, overline, leading, trailing }: TabHeaderProps
             {overline}
           </AppText>
         ) : null}
-        <AppText role="heading" variant={isNarrow ? "title" : "largeTitle"} numberOfLines={2}>
+        <AppText
+          role="heading"
+          variant={isNarrow || title.length > MAX_LARGE_TITLE_LENGTH ? "title" : "largeTitle"}
+          numberOfLines={2}
+        >
           {title}
         </AppText>
       </View>

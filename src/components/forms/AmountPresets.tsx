@@ -2,31 +2,36 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { getCoinMinor } from "../../domain/money";
 import { useFormatter } from "../../hooks/useFormatter";
-import { SPACING } from "../../theme/layout";
-import { Button } from "../common/Button";
+import { RADII, SPACING } from "../../theme/layout";
+import { useTheme } from "../../theme/useTheme";
+import { AmountText } from "../common/AmountText";
+import { Touchable } from "../common/Touchable";
 
 const PRESET_COIN_COUNTS = [1, 2, 5, 10];
 
 export function AmountPresets({ onSelect }: { onSelect(amountMinor: number): void }): ReactElement {
   const { currency, formatShortMoney } = useFormatter();
+  const { tones } = useTheme();
   const amountsMinor = PRESET_COIN_COUNTS.map((count) => count * getCoinMinor(currency.fractionDigits));
   return (
     <View style={styles.row}>
       {amountsMinor.map((amountMinor) => (
-        <Button
+        <Touchable
           key={amountMinor}
-          label={formatShortMoney(amountMinor)}
-          variant="tonal"
-          size="small"
+          aria-label={formatShortMoney(amountMinor)}
           onPress={() => onSelect(amountMinor)}
-          style={styles.preset}
-        />
+          style={[styles.preset, { backgroundColor: tones.violet.background }]}
+        >
+          <AmountText variant="smallButton" color="violet" align="center">
+            {formatShortMoney(amountMinor)}
+          </AmountText>
+        </Touchable>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: SPACING.sm },
-  preset: { minWidth: 62, paddingHorizontal: SPACING.sm },
+  row: { flexDirection: "row", justifyContent: "center", gap: SPACING.sm },
+  preset: { flex: 1, maxWidth: 80, justifyContent: "center", paddingHorizontal: 6, borderRadius: RADII.pill },
 });

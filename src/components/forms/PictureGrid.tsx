@@ -1,16 +1,18 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { getColumnWidth, RADII, SPACING } from "../../theme/layout";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { getColumnWidth, MAX_COLUMN_WIDTH, RADII, SPACING } from "../../theme/layout";
 import { useTheme } from "../../theme/useTheme";
 import { Icon } from "../common/Icon";
 import { Touchable } from "../common/Touchable";
 import { Field, type FieldProps } from "./Field";
 
+const MAX_PICTURE_SIZE = 56;
+
 interface PictureGridProps<Value> extends FieldProps {
-  options: readonly { value: Value; label: string; picture: ReactNode }[];
+  options: readonly { value: Value; label: string }[];
+  renderPicture(value: Value, size: number): ReactNode;
   value: Value | null;
   onSelect(value: NoInfer<Value>): void;
-  /** The most pictures in one line. Large pictures wrap sooner. */
   columnCount?: number;
   /** The outline of the selection ring. */
   shape?: "circle" | "square";
@@ -18,6 +20,7 @@ interface PictureGridProps<Value> extends FieldProps {
 
 export function PictureGrid<Value extends string>({
   options,
+  renderPicture,
   value,
   onSelect,
   columnCount = 6,
@@ -25,7 +28,9 @@ export function PictureGrid<Value extends string>({
   ...fieldProps
 }: PictureGridProps<Value>): ReactElement {
   const { colors, tones, gradients } = useTheme();
-  const cellStyle = { minWidth: getColumnWidth(columnCount) };
+  const cellStyle = { width: getColumnWidth(columnCount) };
+  const gridWidth = Math.min(useWindowDimensions().width, MAX_COLUMN_WIDTH) - 2 * SPACING.gutter;
+  const pictureSize = Math.min(Math.floor(gridWidth / columnCount) - SPACING.sm, MAX_PICTURE_SIZE);
   const ringStyle = {
     borderRadius: shape === "circle" ? RADII.pill : RADII.control,
     borderColor: tones.violet.foreground,
@@ -42,7 +47,7 @@ export function PictureGrid<Value extends string>({
               onPress={() => onSelect(option.value)}
               style={styles.option}
             >
-              {option.picture}
+              {renderPicture(option.value, pictureSize)}
               {option.value === value && (
                 <View style={[styles.ring, ringStyle]}>
                   <View

@@ -26,7 +26,7 @@ export function RequestDecisionCard({
   onApprove,
   onDecline,
 }: RequestDecisionCardProps): ReactElement {
-  const { formatRelativeDate, formatTime } = useFormatter();
+  const { formatRelativeDate } = useFormatter();
   const { request, child } = pendingRequest;
   const [paidAmountMinor, setPaidAmountMinor] = useState(request.amountMinor);
   const amountSheet = useDisclosure();
@@ -41,7 +41,7 @@ export function RequestDecisionCard({
       <Row gap="sm" style={styles.header}>
         <Avatar child={child} size={30} />
         <AppText variant="caption" color="muted" style={styles.byline}>
-          {`${child.name} · ${formatRelativeDate(toLocalDate(request.createdAt))}, ${formatTime(new Date(request.createdAt))}`}
+          {`${child.name} asked · ${formatRelativeDate(toLocalDate(request.createdAt))}`}
         </AppText>
         <Button
           label="Amount"
@@ -71,7 +71,7 @@ export function RequestDecisionCard({
 }
 
 const styles = StyleSheet.create({
-  header: { marginBottom: -SPACING.sm },
+  header: { marginBottom: -SPACING.xs },
   byline: { flex: 1 },
   amountButton: { marginRight: -SPACING.lg },
 });

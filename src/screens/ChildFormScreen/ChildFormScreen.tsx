@@ -40,6 +40,7 @@ export function ChildFormScreen({ route }: ScreenProps<"ChildForm">): ReactEleme
         <Column isFilling>
           <TextField
             label="Name"
+            placeholder="First name"
             autoCapitalize="words"
             autoCorrect={false}
             maxLength={MAX_NAME_LENGTH}

@@ -24,11 +24,7 @@ const TEMPLATE_OPTIONS = CHORE_TEMPLATES.map(({ title, icon }) => ({
   leading: <ChorePicture icon={icon} size={28} />,
 }));
 
-const PICTURE_OPTIONS = CHORE_ICONS.map((icon) => ({
-  value: icon,
-  label: icon,
-  picture: <ChorePicture icon={icon} size={52} />,
-}));
+const PICTURE_OPTIONS = CHORE_ICONS.map((icon) => ({ value: icon, label: icon }));
 
 export function ChoreFormScreen({ route }: ScreenProps<"ChoreForm">): ReactElement {
   const { chore } = route.params;
@@ -88,6 +84,7 @@ export function ChoreFormScreen({ route }: ScreenProps<"ChoreForm">): ReactEleme
         shape="square"
         columnCount={5}
         options={PICTURE_OPTIONS}
+        renderPicture={(icon, size) => <ChorePicture icon={icon} size={size} />}
         value={values.icon}
         onSelect={(icon) => setValues({ icon })}
       />

@@ -1,7 +1,8 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { NoChildren } from "../../components/children/NoChildren";
 import { toChildOption } from "../../components/children/toChildOption";
-import { ChoreRow } from "../../components/chores/ChoreRow";
+import { ChoreRow, type ChoreRowSlots } from "../../components/chores/ChoreRow";
 import { hasChores } from "../../components/chores/hasChores";
 import { InactiveChoreSections } from "../../components/chores/InactiveChoreSections";
 import { Button } from "../../components/common/Button";
@@ -15,6 +16,7 @@ import type { Chore } from "../../domain/chore";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useFormatter } from "../../hooks/useFormatter";
 import { describeReward } from "../../text/choreLabels";
+import { SPACING } from "../../theme/layout";
 import { ChoreMenu } from "./ChoreMenu";
 import { RemoveChoreSheet } from "./RemoveChoreSheet";
 import { useChoresScreen } from "./useChoresScreen";
@@ -38,7 +40,7 @@ export function ChoresScreen(): ReactElement {
     );
   }
 
-  function renderRow(chore: Chore, detail: string, status?: ReactNode): ReactElement {
+  function renderRow(chore: Chore, detail: string, slots?: ChoreRowSlots): ReactElement {
     const child = findOwner(chore);
     return (
       <ChoreRow
@@ -47,9 +49,8 @@ export function ChoresScreen(): ReactElement {
         child={child}
         subtitle={`${child?.name} · ${detail}`}
         onOpenMenu={() => setMenuChore(chore)}
-      >
-        {status}
-      </ChoreRow>
+        {...slots}
+      />
     );
   }
 
@@ -63,9 +64,10 @@ export function ChoresScreen(): ReactElement {
         variant={isFinished ? "primary" : "tonal"}
         size="small"
         onPress={() => (isFinished ? state.approveChore(chore.id) : state.markDone(chore.id))}
+        style={styles.rowButton}
       />
     );
-    return renderRow(chore, describeReward(chore, formatter), button);
+    return renderRow(chore, describeReward(chore, formatter), { button });
   }
 
   const newChoreButton = (
@@ -117,3 +119,7 @@ export function ChoresScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  rowButton: { paddingHorizontal: SPACING.md },
+});

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from "react";
-import { ChoreRow } from "../../components/chores/ChoreRow";
+import type { ReactElement } from "react";
+import { ChoreRow, type ChoreRowSlots } from "../../components/chores/ChoreRow";
 import { ChoreTiles } from "../../components/chores/ChoreTiles";
 import { hasChores } from "../../components/chores/hasChores";
 import { InactiveChoreSections } from "../../components/chores/InactiveChoreSections";
@@ -25,12 +25,8 @@ export function MyChoresScreen({ route }: ScreenProps<"MyChores">): ReactElement
   const { ageView } = useQuery(getChildOverview, childId);
   const { groups, finishOwnChore, revertOwnChore, showOlderChores } = useOwnChores(childId);
 
-  function renderRow(chore: Chore, detail: string, status?: ReactNode): ReactElement {
-    return (
-      <ChoreRow key={chore.id} chore={chore} subtitle={detail}>
-        {status}
-      </ChoreRow>
-    );
+  function renderRow(chore: Chore, detail: string, slots?: ChoreRowSlots): ReactElement {
+    return <ChoreRow key={chore.id} chore={chore} subtitle={detail} {...slots} />;
   }
 
   function renderAvailableRow(chore: Chore): ReactElement {
@@ -42,15 +38,12 @@ export function MyChoresScreen({ route }: ScreenProps<"MyChores">): ReactElement
         onPress={() => finishOwnChore(chore.id)}
       />
     );
-    return renderRow(chore, describeReward(chore, formatter), button);
+    return renderRow(chore, describeReward(chore, formatter), { button });
   }
 
   function renderFinishedRow(chore: Chore): ReactElement {
-    return renderRow(
-      chore,
-      describeReward(chore, formatter),
-      <RevertChoreButton chore={chore} onRevert={revertOwnChore} />,
-    );
+    const button = <RevertChoreButton chore={chore} onRevert={revertOwnChore} />;
+    return renderRow(chore, describeReward(chore, formatter), { button });
   }
 
   return (

@@ -41,7 +41,7 @@ export function TransactionFormScreen({ route }: ScreenProps<"TransactionForm">)
       contentStyle={styles.content}
       onSubmit={state.saveTransaction}
     >
-      <View>
+      <View style={styles.amount}>
         <Row gap="sm" style={styles.owner}>
           <Avatar child={child} size={isShort ? 24 : 30} />
           <AppText
@@ -77,7 +77,8 @@ export function TransactionFormScreen({ route }: ScreenProps<"TransactionForm">)
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: "space-between", gap: SPACING.sm, paddingTop: 0, paddingBottom: SPACING.xs },
+  content: { gap: 10, paddingTop: 0, paddingBottom: SPACING.xs },
+  amount: { flexGrow: 1, justifyContent: "center" },
   owner: { justifyContent: "center" },
   ownerText: { flexShrink: 1 },
 });

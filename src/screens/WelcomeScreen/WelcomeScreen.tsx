@@ -10,6 +10,7 @@ import { LinkRow } from "../../components/common/LinkRow";
 import { Screen } from "../../components/common/Screen";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useCompactLayout } from "../../hooks/useCompactLayout";
+import { SPACING } from "../../theme/layout";
 
 export function WelcomeScreen(): ReactElement {
   const navigation = useAppNavigation();
@@ -29,7 +30,7 @@ export function WelcomeScreen(): ReactElement {
     <Screen footer={footer} contentStyle={styles.content}>
       <Entrance>
         <Intro
-          artwork={<WelcomeArtwork size={isShort ? 112 : 272} />}
+          artwork={<WelcomeArtwork size={isShort ? 104 : 272} />}
           title={"Pocket money\nthat adds up"}
           message={"Parents keep the real cash.\nOinkpot keeps the count."}
         />
@@ -46,5 +47,5 @@ export function WelcomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: "space-evenly" },
+  content: { justifyContent: "center", gap: SPACING.lg },
 });

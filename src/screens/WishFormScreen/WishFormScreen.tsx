@@ -19,11 +19,7 @@ import { RemoveWishSheet } from "../shared/RemoveWishSheet";
 import { ShopLink } from "./ShopLink";
 import { useWishFormScreen } from "./useWishFormScreen";
 
-const ICON_OPTIONS = WISH_ICONS.map((icon) => ({
-  value: icon,
-  label: WISH_ICON_STYLES[icon].label,
-  picture: <WishPicture wishItem={{ icon, imageUri: null }} size={44} />,
-}));
+const ICON_OPTIONS = WISH_ICONS.map((icon) => ({ value: icon, label: WISH_ICON_STYLES[icon].label }));
 
 export function WishFormScreen({ route }: ScreenProps<"WishForm">): ReactElement {
   const { wishItem, fetchedPrice, unreachableUrl } = route.params;
@@ -64,6 +60,7 @@ export function WishFormScreen({ route }: ScreenProps<"WishForm">): ReactElement
         label="Picture"
         shape="square"
         options={ICON_OPTIONS}
+        renderPicture={(icon, size) => <WishPicture wishItem={{ icon, imageUri: null }} size={size} />}
         value={values.imageUri === null ? values.icon : null}
         onSelect={(icon) => setValues({ icon, imageUri: null })}
       />
