@@ -30,7 +30,6 @@ export function ToastCard({ toast }: { toast: Toast }): ReactElement {
   return (
     <View style={anchorStyle}>
       <View style={[styles.overhang, { top }]}>
-        {" "}
         <View
           accessible
           role="status"
