@@ -36,5 +36,6 @@ export default defineConfig({
   webServer: {
     command: `sirv dev/dist --dev --quiet --host 127.0.0.1 --port ${PREVIEW_PORT}`,
     url: PREVIEW_URL,
+    cwd: __dirname,
   },
 });

@@ -2,8 +2,6 @@ import { addDays } from "date-fns/addDays";
 import { addMonths } from "date-fns/addMonths";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { formatISO } from "date-fns/formatISO";
-import { isValid } from "date-fns/isValid";
-import { parseISO } from "date-fns/parseISO";
 
 /** A calendar date as `yyyy-MM-dd`. String order is chronological order. */
 export type LocalDate = string;
@@ -15,7 +13,7 @@ export type LocalMonth = string;
 export const MAX_DATE: LocalDate = "9999-12-31";
 
 export function isLocalDate(text: string): boolean {
-  return /^[12]\d{3}-\d{2}-\d{2}$/.test(text) && isValid(toDate(text));
+  return /^[12]\d{3}-\d{2}-\d{2}$/.test(text) && toLocalDate(toDate(text)) === text;
 }
 
 export function toLocalDate(instant: Date | number): LocalDate {
@@ -23,8 +21,9 @@ export function toLocalDate(instant: Date | number): LocalDate {
 }
 
 /** The first instant of `date` in the device's time zone. */
-export function toDate(date: LocalDate): Date {
-  return parseISO(date);
+export function toDate(date: LocalDate | LocalMonth): Date {
+  const [year = NaN, month = NaN, day = 1] = date.split("-").map(Number);
+  return new Date(year, month - 1, day);
 }
 
 export function toLocalMonth(date: LocalDate): LocalMonth {

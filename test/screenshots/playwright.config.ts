@@ -5,7 +5,6 @@ export default defineConfig({
   ...baseConfig,
   testDir: ".",
   timeout: 240_000,
-  webServer: [baseConfig.webServer ?? []].flat().map((server) => ({ ...server, cwd: "../.." })),
   projects: [
     { name: "phone", use: { viewport: { width: 390, height: 844 }, deviceScaleFactor: 2 } },
     { name: "small", use: { viewport: { width: 320, height: 568 } } },
