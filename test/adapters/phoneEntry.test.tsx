@@ -1,6 +1,7 @@
 import { render, screen } from "@testing-library/react-native";
 import { registerRootComponent } from "expo";
 import { digestStringAsync, getRandomValues } from "expo-crypto";
+import { preventAutoHideAsync } from "expo-splash-screen";
 import "../../index";
 import { createDeviceAdapters } from "../../src/adapters/device/createDeviceAdapters";
 import { FakeDatabaseFile } from "../fakes/FakeDatabaseFile";
@@ -8,6 +9,7 @@ import { FakeDatabaseFile } from "../fakes/FakeDatabaseFile";
 const mockDatabaseFile = new FakeDatabaseFile();
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
+jest.mock("expo-splash-screen", () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn() }));
 jest.mock("expo-sqlite", () => ({ openDatabaseSync: () => mockDatabaseFile.openDatabase() }));
 jest.mock("expo-crypto", () => ({
   CryptoDigestAlgorithm: { SHA256: "SHA-256" },
@@ -29,6 +31,10 @@ describe("the phone entry", () => {
     render(<RootComponent />);
 
     expect(await screen.findByRole("button", { name: "Get started" })).toBeOnTheScreen();
+  });
+
+  it("keeps the splash screen visible past the first render", () => {
+    expect(preventAutoHideAsync).toHaveBeenCalled();
   });
 
   it("hashes with SHA-256", async () => {
