@@ -35,6 +35,10 @@ describe("app.json", () => {
     expect(getPluginOptions(pluginName)).toHaveProperty(optionName, false);
   });
 
+  it("keeps the English layout and its keypads left to right on a right-to-left device", () => {
+    expect(getPluginOptions("expo-localization")).toEqual({ supportsRTL: false });
+  });
+
   it("gives the splash screen each theme's background", () => {
     expect(getPluginOptions("expo-splash-screen")).toMatchObject({
       backgroundColor: LIGHT_THEME.colors.background,
