@@ -49,10 +49,13 @@ export function ListRow({
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <Surface style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]} {...surfaceProps}>
+      <Surface
+        style={[styles.flexible, styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}
+        {...surfaceProps}
+      >
         {leading}
         <View style={styles.body}>
-          <View style={[styles.text, { flexBasis: getMinTextWidth(title) * fontScale }]}>
+          <View style={[styles.flexible, { flexBasis: getMinTextWidth(title) * fontScale }]}>
             <AppText variant={titleVariant} color={titleColor}>
               {title}
             </AppText>
@@ -79,9 +82,9 @@ const styles = StyleSheet.create({
     justifyContent: "flex-end",
     columnGap: SPACING.sm,
   },
+  // No flexShrink: Yoga sets the basis of a row's only flexible child to 0 if it can also shrink, so nothing wraps.
+  flexible: { flexGrow: 1, maxWidth: "100%" },
   content: {
-    flexGrow: 1,
-    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.md,
@@ -96,7 +99,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: SPACING.sm,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
   trailing: { alignItems: "flex-end", maxWidth: "100%" },
   actions: { flexDirection: "row", alignItems: "center", gap: SPACING.xs, paddingVertical: SPACING.xs },
 });
