@@ -40,7 +40,8 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, columnCount ? { width: getColumnWidth(columnCount) } : styles.growing]}
           >
-            <View style={[styles.thumb, isSelected && selectedStyle]}>
+            {/* Android loses the borderRadius of a collapsed view that later gains a background. */}
+            <View collapsable={false} style={[styles.thumb, isSelected && selectedStyle]}>
               <AppText variant="captionStrong" color={isSelected ? "violet" : "muted"} align="center">
                 {option.label}
               </AppText>
