@@ -15,19 +15,30 @@ export function RadialWash({ color, opacity = 1, ellipse }: RadialWashProps): Re
   const gradientId = useId();
   return (
     <View aria-hidden style={styles.layer}>
-      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
-        <Defs>
-          <RadialGradient id={gradientId}>
-            <Stop offset={0} stopColor={color} stopOpacity={opacity} />
-            <Stop offset={1} stopColor={color} stopOpacity={0} />
-          </RadialGradient>
-        </Defs>
-        <Ellipse {...ellipse} fill={`url(#${gradientId})`} />
-      </Svg>
+      <View style={styles.canvas}>
+        <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
+          <Defs>
+            <RadialGradient id={gradientId}>
+              <Stop offset={0} stopColor={color} stopOpacity={opacity} />
+              <Stop offset={1} stopColor={color} stopOpacity={0} />
+            </RadialGradient>
+          </Defs>
+          <Ellipse {...ellipse} fill={`url(#${gradientId})`} />
+        </Svg>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  layer: { position: "absolute", inset: 0, pointerEvents: "none" },
+  layer: {
+    position: "absolute",
+    inset: 0,
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    pointerEvents: "none",
+  },
+  // An SVG is rasterized at its layout size, about 10 MB for a screen. The extra 0.5% covers pixel rounding.
+  canvas: { width: "25.5%", height: "25.5%", transform: [{ scale: 4 }] },
 });
