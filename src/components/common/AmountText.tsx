@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { StyleSheet, Text, useWindowDimensions, type LayoutChangeEvent } from "react-native";
+import { Platform, StyleSheet, Text, useWindowDimensions, type LayoutChangeEvent } from "react-native";
 import { estimateAmountWidth } from "../../theme/estimateAmountWidth";
 import { getMaxFontScale, TYPOGRAPHY } from "../../theme/typography";
 import { useTheme } from "../../theme/useTheme";
@@ -22,13 +22,17 @@ export function AmountText({
   placeholderRange,
 }: AmountTextProps): ReactElement {
   const { colors } = useTheme();
-  const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale(variant));
+  const dimensions = useWindowDimensions();
+  const fontScale = Math.min(dimensions.fontScale, getMaxFontScale(variant));
+  // Android rounds a font size up to whole pixels.
+  const roundingMargin = Platform.OS === "android" ? 1 / dimensions.scale : 0;
   const [availableWidth, setAvailableWidth] = useState(Infinity);
   const fullFontSize = TYPOGRAPHY[variant].fontSize * fontScale;
-  const fullWidth = estimateAmountWidth(text, fullFontSize);
+  const fullWidth = estimateAmountWidth(text, fullFontSize + roundingMargin);
+  const widthRatio = Math.min(availableWidth / fullWidth, 1);
   const fittedStyle = {
     width: fullWidth,
-    fontSize: fullFontSize * Math.min(availableWidth / fullWidth, 1),
+    fontSize: Math.max((fullFontSize + roundingMargin) * widthRatio - roundingMargin, 1),
     lineHeight: TYPOGRAPHY[variant].lineHeight * fontScale,
   };
 
