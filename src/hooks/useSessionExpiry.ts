@@ -1,13 +1,12 @@
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { AppState } from "react-native";
 import { resumeSession, suspendSession } from "../services/auth/sessions";
 import { AppStoreContext } from "./useAppStore";
 import { useRequiredContext } from "./useRequiredContext";
 
-/** Logs out after too long in the background. Returns whether the app is in the background. */
-export function useSessionExpiry(): boolean {
+/** Logs out after too long in the background. */
+export function useSessionExpiry(): void {
   const store = useRequiredContext(AppStoreContext);
-  const [isInBackground, setIsInBackground] = useState(false);
 
   useEffect(() => {
     let isSuspended = false;
@@ -20,10 +19,7 @@ export function useSessionExpiry(): boolean {
         isSuspended = false;
         if (resumeSession(context) === null) setSession(null);
       }
-      setIsInBackground(isSuspended);
     });
     return () => subscription.remove();
   }, [store]);
-
-  return isInBackground;
 }

@@ -1,7 +1,6 @@
 import { useMemo, type ReactElement, type ReactNode } from "react";
 import { SmashOverlay } from "../components/celebration/SmashOverlay";
 import { Coverable } from "../components/common/Coverable";
-import { PrivacyCover } from "../components/common/PrivacyCover";
 import { ToastProvider } from "../components/common/ToastProvider";
 import { sumAmounts } from "../domain/money";
 import { useAppStore } from "../hooks/useAppStore";
@@ -48,10 +47,9 @@ function SmashLayer({ children }: { children: ReactNode }): ReactElement {
   return <Coverable overlay={overlay}>{children}</Coverable>;
 }
 
-/** Covers the app in the background, so neither the app switcher nor an expired session shows a balance. */
-function AppLifecycle(): ReactNode {
-  const isInBackground = useSessionExpiry();
+function AppLifecycle(): null {
+  useSessionExpiry();
   useCatchUp();
   useReminderSync();
-  return isInBackground && <PrivacyCover />;
+  return null;
 }

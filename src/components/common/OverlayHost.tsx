@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 import { useEntranceStyle } from "../../theme/motion";
 import { ModalDepthContext, useModalCount } from "./modalStack";
+import { PrivacyCover } from "./PrivacyCover";
 import { ToastCard, type Toast } from "./ToastCard";
 
 export const ActiveToastContext = createContext<Toast | null>(null);
@@ -20,14 +21,17 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   const depth = useContext(ModalDepthContext);
   const isTopmost = useModalCount((count) => count === depth);
   return (
-    <OverlayProvider>
-      {children}
-      {toast && isTopmost && (
-        <ToastListProvider key={toast.id}>
-          <ToastPresenter toast={toast} />
-        </ToastListProvider>
-      )}
-    </OverlayProvider>
+    <>
+      <OverlayProvider>
+        {children}
+        {toast && isTopmost && (
+          <ToastListProvider key={toast.id}>
+            <ToastPresenter toast={toast} />
+          </ToastListProvider>
+        )}
+      </OverlayProvider>
+      <PrivacyCover />
+    </>
   );
 }
 

@@ -1,12 +1,27 @@
-import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { useEffect, useState, type ReactElement } from "react";
+import { AppState, StyleSheet, View } from "react-native";
 import { useTheme } from "../../theme/useTheme";
 import { Piggy } from "../artwork/Piggy";
 
-export function PrivacyCover(): ReactElement {
+/** Covers its window outside the foreground, so neither the app switcher nor an expired session shows a balance. */
+export function PrivacyCover(): ReactElement | null {
   const { colors } = useTheme();
+  const [isAppActive, setIsAppActive] = useState(true);
+
+  useEffect(() => {
+    // iOS reports "inactive", not "background", while the app switcher shows the app.
+    const subscription = AppState.addEventListener("change", (appState) =>
+      setIsAppActive(appState === "active"),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  if (isAppActive) return null;
   return (
-    <View style={[StyleSheet.absoluteFill, styles.cover, { backgroundColor: colors.background }]}>
+    <View
+      testID="privacy-cover"
+      style={[StyleSheet.absoluteFill, styles.cover, { backgroundColor: colors.background }]}
+    >
       <Piggy size={160} />
     </View>
   );
