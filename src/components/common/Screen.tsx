@@ -1,15 +1,16 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
-import { useContext, type ReactElement, type ReactNode, type Ref } from "react";
+import { useContext, type ReactElement, type ReactNode, type RefObject } from "react";
 import {
   KeyboardAvoidingView,
-  ScrollView,
   StyleSheet,
   View,
+  type ScrollView,
   type StyleProp,
   type ViewStyle,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN_STYLE, SPACING, TAB_BAR_OVERLAP } from "../../theme/layout";
+import { FieldScrollView } from "./FieldScrollView";
 import { ScreenBackground } from "./ScreenBackground";
 
 interface ScreenProps {
@@ -21,7 +22,7 @@ interface ScreenProps {
   /** False gives an unpadded body for a list, which takes `LIST_CONTENT_STYLE`. */
   isScrollable?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
 }
 
 export function Screen({
@@ -50,15 +51,14 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, safeAreaStyle]}>
         {header ? <View style={styles.header}>{header}</View> : null}
         {isScrollable ? (
-          <ScrollView
+          <FieldScrollView
             ref={scrollRef}
             // Lets a hardware keyboard scroll a screen that holds only text.
             tabIndex={0}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, !footer && bottomStyle, contentStyle]}
           >
             {children}
-          </ScrollView>
+          </FieldScrollView>
         ) : (
           <View style={[styles.fill, COLUMN_STYLE, contentStyle]}>{children}</View>
         )}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,6 +7,7 @@ import { COLUMN_STYLE, RADII, SPACING } from "../../theme/layout";
 import { useEntranceStyle } from "../../theme/motion";
 import { useTheme } from "../../theme/useTheme";
 import { AppText } from "./AppText";
+import { FieldScrollView } from "./FieldScrollView";
 import { IconButton } from "./IconButton";
 import { ModalLayer } from "./ModalLayer";
 import { useDragToDismiss } from "./useDragToDismiss";
@@ -59,13 +60,9 @@ export function Sheet({ title, children, footer, onClose }: SheetProps): ReactEl
                 </View>
               </View>
             </GestureDetector>
-            <ScrollView
-              alwaysBounceVertical={false}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
+            <FieldScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
               {children}
-            </ScrollView>
+            </FieldScrollView>
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </Animated.View>
         </Animated.View>

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
-import { ScrollView, type StyleProp, type ViewStyle } from "react-native";
+import { Keyboard, type ScrollView, type StyleProp, type ViewStyle } from "react-native";
 import type { DiscardGuard } from "../../hooks/useDiscardGuard";
 import { getFieldError, type UserError } from "../../text/errorMessages";
 import { Button, type ButtonAction } from "../common/Button";
@@ -35,9 +35,12 @@ export function FormScreen({
 }: FormScreenProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
 
-  // The fields that can be invalid come first in every form.
+  // The fields that can be invalid come first in every form, except for the note, which comes last.
   useEffect(() => {
-    if (error?.field) scrollRef.current?.scrollTo({ y: 0 });
+    if (!error?.field) return;
+    Keyboard.dismiss();
+    if (error.field === "note") scrollRef.current?.scrollToEnd();
+    else scrollRef.current?.scrollTo({ y: 0 });
   }, [error]);
 
   const deleteButton = deleteAction && (

@@ -39,6 +39,8 @@ export function TextField({
         <TextInput
           aria-label={label}
           value={value}
+          // iOS number pads have no return key; with this hint they get a Done button.
+          enterKeyHint="done"
           placeholderTextColor={colors.muted}
           cursorColor={tones.violet.foreground}
           maxFontSizeMultiplier={getMaxFontScale("body")}
