@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useRef } from "react";
-import { BackHandler, Platform } from "react-native";
+import { useAndroidBack } from "../../hooks/useAndroidBack";
 
 /**
  * Returns a function that calls `onDismiss` at most once per mount.
@@ -16,14 +16,7 @@ export function useDismissal(onDismiss: () => void, timeoutMs?: number): () => v
 
   const handleDismissEvent = useEffectEvent(dismissOverlay);
 
-  useEffect(() => {
-    if (Platform.OS !== "android") return;
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      handleDismissEvent();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
+  useAndroidBack(dismissOverlay);
 
   useEffect(() => {
     if (timeoutMs === undefined) return;

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from "react";
 import { PinPad } from "../../components/auth/PinPad";
 import { Button } from "../../components/common/Button";
 import { PARENT_PIN_LENGTH, type PinLengthRange } from "../../domain/pin";
+import { useAndroidBack } from "../../hooks/useAndroidBack";
 
 interface ChoosePinStepProps {
   title: string;
@@ -45,6 +46,8 @@ export function ChoosePinStep({
   }
 
   const isRepeating = firstPin !== null;
+  const restartEntry = isRepeating ? () => startEntry(null) : null;
+  useAndroidBack(restartEntry);
   const entryLength = isRepeating ? { minLength: firstPin.length, maxLength: firstPin.length } : length;
   return (
     <PinPad
@@ -55,7 +58,7 @@ export function ChoosePinStep({
       errorMessage={hasMismatch ? "Those PINs didn't match. Start again." : null}
       footer={<Button label="Continue" isDisabled={pin.length < entryLength.minLength} onPress={submitPin} />}
       onChange={changePin}
-      onBack={isRepeating ? () => startEntry(null) : navigation.goBack}
+      onBack={restartEntry ?? navigation.goBack}
     />
   );
 }
