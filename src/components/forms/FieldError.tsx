@@ -1,9 +1,9 @@
-import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useContext, useEffect, useEffectEvent, type ReactElement } from "react";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { SPACING } from "../../theme/layout";
 import { AppText } from "../common/AppText";
 import { Icon } from "../common/Icon";
+import { ActiveToastContext } from "../common/OverlayHost";
 
 interface FieldErrorProps {
   /** Nothing is rendered without a message. */
@@ -12,7 +12,13 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ message, isCentered }: FieldErrorProps): ReactElement | null {
-  useAnnouncement(message);
+  const toast = useContext(ActiveToastContext);
+  // An error that belongs to no field also appears as a toast, which announces itself.
+  const announceError = useEffectEvent(() => {
+    if (message && message !== toast?.message) AccessibilityInfo.announceForAccessibility(message);
+  });
+  useEffect(() => announceError(), [message]);
+
   if (!message) return null;
   return (
     <View accessible role="alert" style={[styles.row, isCentered && styles.centered]}>
