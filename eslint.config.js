@@ -54,6 +54,14 @@ const HERMES_MISSING_PROPERTIES = [
   { object: "Intl", allowProperties: ["Collator", "DateTimeFormat", "NumberFormat", "getCanonicalLocales"] },
 ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
 
+const RAW_TEXT_SYNTAX = [
+  "JSXText[value=/\\S/]",
+  "JSXExpressionContainer > :matches(Literal, TemplateLiteral)",
+].map((childSelector) => ({
+  selector: `JSXElement:not([openingElement.name.name=/(Text|Label)$/]) > ${childSelector}`,
+  message: "React Native rejects a string outside a text component, although the browser preview shows it.",
+}));
+
 const NETWORK_MESSAGE = "The page fetcher and the image download are the app's only network calls.";
 const NETWORK_FILES = ["src/adapters/device/{createPageFetcher,devicePageFetcher,downloadImageFile}.ts"];
 const NETWORK_GLOBALS = ["fetch", "XMLHttpRequest", "WebSocket", "EventSource"].map((name) => ({
@@ -109,6 +117,7 @@ module.exports = defineConfig([
       "no-restricted-globals": ["error", ...HERMES_MISSING_GLOBALS, ...NETWORK_GLOBALS],
       "no-restricted-imports": ["error", { patterns: [NETWORK_IMPORTS] }],
       "no-restricted-properties": ["error", ...HERMES_MISSING_PROPERTIES, ...NETWORK_PROPERTIES],
+      "no-restricted-syntax": ["error", ...RAW_TEXT_SYNTAX],
     },
   },
   {
