@@ -14,7 +14,6 @@ interface ConfirmSheetProps {
   cancelLabel?: string;
   isDestructive?: boolean;
   isLoading?: boolean;
-  isConfirmDisabled?: boolean;
   onConfirm(): void;
   onClose(): void;
 }
@@ -28,7 +27,6 @@ export function ConfirmSheet({
   cancelLabel = "Cancel",
   isDestructive,
   isLoading,
-  isConfirmDisabled,
   onConfirm,
   onClose,
 }: ConfirmSheetProps): ReactElement {
@@ -39,7 +37,6 @@ export function ConfirmSheet({
         label={confirmLabel}
         variant={isDestructive ? "danger" : "primary"}
         isLoading={isLoading}
-        isDisabled={isConfirmDisabled}
         onPress={onConfirm}
       />
       <Button label={cancelLabel} variant="tonal" onPress={onClose} />

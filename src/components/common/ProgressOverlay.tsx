@@ -6,19 +6,12 @@ import { SPACING } from "../../theme/layout";
 import { useTheme } from "../../theme/useTheme";
 import { AppText } from "./AppText";
 import { Card } from "./Card";
-import { ProgressBar } from "./ProgressBar";
-
-interface ProgressOverlayProps {
-  label: string;
-  /** The completed fraction, when it is known. */
-  ratio?: number;
-}
 
 /**
  * Blocks touches and Android Back while mounted. It is not a native modal, because on iOS
  * unmounting one would dismiss a share sheet or picker opened meanwhile.
  */
-export function ProgressOverlay({ label, ratio }: ProgressOverlayProps): ReactElement {
+export function ProgressOverlay({ label }: { label: string }): ReactElement {
   const { colors, tones } = useTheme();
   useAnnouncement(label);
   return (
@@ -34,7 +27,6 @@ export function ProgressOverlay({ label, ratio }: ProgressOverlayProps): ReactEl
           <AppText variant="subheading" align="center">
             {label}
           </AppText>
-          {ratio !== undefined && <ProgressBar ratio={ratio} accessibilityLabel="Progress" />}
         </Card>
       </View>
     </Overlay>

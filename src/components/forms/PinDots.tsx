@@ -7,11 +7,11 @@ import { useTheme } from "../../theme/useTheme";
 interface PinDotsProps {
   filledCount: number;
   /** More dots appear when `filledCount` exceeds it. */
-  minDotCount?: number;
-  hasError?: boolean;
+  minDotCount: number;
+  hasError: boolean;
 }
 
-export function PinDots({ filledCount, minDotCount = 4, hasError }: PinDotsProps): ReactElement {
+export function PinDots({ filledCount, minDotCount, hasError }: PinDotsProps): ReactElement {
   const { colors, tones } = useTheme();
   const { foreground } = tones[hasError ? "error" : "violet"];
   const filledStyle = { backgroundColor: foreground, borderColor: foreground };

@@ -6,7 +6,6 @@ interface SearchFieldProps {
   /** Also the placeholder. */
   label: string;
   value: string;
-  autoFocus?: boolean;
   onChangeText(text: string): void;
 }
 

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { getTextLength } from "../../domain/text";
 import { MIN_TOUCH_SIZE } from "../../theme/layout";
@@ -15,7 +15,6 @@ interface TextFieldProps extends FieldProps, Omit<TextInputProps, "style" | "onF
   maxLength?: number;
   icon?: IconName;
   trailing?: ReactNode;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
