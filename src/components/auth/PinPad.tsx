@@ -5,7 +5,6 @@ import type { PinLengthRange } from "../../domain/pin";
 import { useCompactLayout } from "../../hooks/useCompactLayout";
 import { SPACING } from "../../theme/layout";
 import { TYPOGRAPHY } from "../../theme/typography";
-import { AppText } from "../common/AppText";
 import { Banner } from "../common/Banner";
 import { Column } from "../common/Flex";
 import { IconTile } from "../common/IconTile";

@@ -49,13 +49,10 @@ export function ListRow({
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <Surface
-        style={[styles.flexible, styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}
-        {...surfaceProps}
-      >
+      <Surface style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]} {...surfaceProps}>
         {leading}
         <View style={styles.body}>
-          <View style={[styles.flexible, { flexBasis: getMinTextWidth(title) * fontScale }]}>
+          <View style={[styles.text, { flexBasis: getMinTextWidth(title) * fontScale }]}>
             <AppText variant={titleVariant} color={titleColor}>
               {title}
             </AppText>
@@ -82,9 +79,9 @@ const styles = StyleSheet.create({
     justifyContent: "flex-end",
     columnGap: SPACING.sm,
   },
-  // No flexShrink: Yoga sets the basis of a row's only flexible child to 0 if it can also shrink, so nothing wraps.
-  flexible: { flexGrow: 1, maxWidth: "100%" },
   content: {
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.md,
@@ -99,6 +96,14 @@ const styles = StyleSheet.create({
     alignItems: "center",
     columnGap: SPACING.sm,
   },
-  trailing: { alignItems: "flex-end", maxWidth: "100%" },
-  actions: { flexDirection: "row", alignItems: "center", gap: SPACING.xs, paddingVertical: SPACING.xs },
+  text: { flexGrow: 1, flexShrink: 1 },
+  // Both need flexShrink to wrap: Yoga ignores the flexBasis of a row's only flexible child.
+  trailing: { flexShrink: 1, alignItems: "flex-end", maxWidth: "100%" },
+  actions: {
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.xs,
+    paddingVertical: SPACING.xs,
+  },
 });
