@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import type { ChildColor } from "../../domain/child";
 import type { BalancePoint } from "../../domain/transaction";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useCompactLayout } from "../../hooks/useCompactLayout";
 import { useFormatter } from "../../hooks/useFormatter";
 import type { SavingsProjection } from "../../services/wishes/wishQueries";
 import type { Formatter } from "../../text/createFormatter";
@@ -29,6 +30,7 @@ function describePoint({ date, balanceMinor }: BalancePoint, formatter: Formatte
 /** A touch reads out the nearest date and balance. */
 export function SavingsChart({ points, projection, childColor }: SavingsChartProps): ReactElement {
   const formatter = useFormatter();
+  const { hasLargeText } = useCompactLayout();
   const [width, setWidth] = useState(0);
   const [touchX, setTouchX] = useState<number | null>(null);
   const geometry = computeChartGeometry(points, projection?.points ?? [], width);
@@ -56,7 +58,7 @@ export function SavingsChart({ points, projection, childColor }: SavingsChartPro
       <AppText
         variant={readout ? "captionStrong" : "caption"}
         color={readout ? "text" : "muted"}
-        numberOfLines={1}
+        numberOfLines={hasLargeText ? 2 : 1}
       >
         {readout ?? hint}
       </AppText>

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { isAffordable } from "../../domain/wishItem";
+import { useCompactLayout } from "../../hooks/useCompactLayout";
 import { useFormatter } from "../../hooks/useFormatter";
 import type { TransactionKind } from "../../navigation/routes";
 import type { ChildOverview } from "../../services/children/childQueries";
@@ -86,14 +87,15 @@ export function ChildCard({ overview, onOpen, onAddAllowance, onRecord }: ChildC
 
 function GoalLine({ wishItem, child }: WishProgressProps): ReactElement {
   const { formatPercent } = useFormatter();
+  const { hasLargeText } = useCompactLayout();
   const isReady = isAffordable(wishItem, child.balanceMinor);
   return (
     <Column gap="xs">
-      <Row gap="sm">
-        <AppText variant="caption" color="muted" numberOfLines={1} style={styles.goalTitle}>
+      <Row gap="sm" style={hasLargeText && styles.stackedGoal}>
+        <AppText variant="caption" color="muted" numberOfLines={1} style={!hasLargeText && styles.goalTitle}>
           {wishItem.title}
         </AppText>
-        <AppText variant="captionStrong" color={isReady ? "mint" : "violet"} style={styles.goalStatus}>
+        <AppText variant="captionStrong" color={isReady ? "mint" : "violet"}>
           {isReady
             ? "Ready to buy!"
             : formatPercent(roundToPercent(child.balanceMinor / wishItem.priceMinor))}
@@ -108,5 +110,5 @@ const styles = StyleSheet.create({
   nextStep: { flex: 1, marginRight: SPACING.xs },
   allowanceButton: { paddingHorizontal: SPACING.sm },
   goalTitle: { flex: 1 },
-  goalStatus: { maxWidth: "70%" },
+  stackedGoal: { flexDirection: "column", alignItems: "stretch", gap: 0 },
 });

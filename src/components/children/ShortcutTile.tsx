@@ -19,7 +19,9 @@ export function ShortcutTile({ icon, tone, title, subtitle, onPress }: ShortcutT
   return (
     <Card tone={tone} onPress={onPress} style={[styles.tile, !subtitle && styles.centered]}>
       <Icon name={icon} size={subtitle ? 30 : 56} color={tone} />
-      <AppText variant="subheading">{title}</AppText>
+      <AppText variant="subheading" align={subtitle ? "left" : "center"}>
+        {title}
+      </AppText>
       {subtitle ? (
         <AppText variant="caption" color={tone}>
           {subtitle}

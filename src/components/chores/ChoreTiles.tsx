@@ -65,7 +65,7 @@ function TileContent({ chore }: { chore: Chore }): ReactElement {
       </AppText>
       <Row gap="xs" style={styles.title}>
         {isFinished ? <Icon name="hourglass" size={18} color="gold" /> : <Coin size={20} />}
-        <AppText variant="label" color={isFinished ? "gold" : "muted"}>
+        <AppText variant="label" color={isFinished ? "gold" : "muted"} style={styles.reward}>
           {isFinished ? "Waiting" : formatMoney(chore.rewardMinor)}
         </AppText>
       </Row>
@@ -79,7 +79,7 @@ function FinishPrompt(): ReactElement {
   return (
     <View style={[styles.prompt, { backgroundColor: tones.mint.background }]}>
       <Icon name="checkmark-circle" size={26} color="mint" />
-      <AppText variant="smallButton" color="mint">
+      <AppText variant="smallButton" color="mint" align="center">
         I finished it
       </AppText>
     </View>
@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.md },
   content: { flexGrow: 1, alignItems: "center" },
   title: { maxWidth: "100%" },
+  reward: { flexShrink: 1 },
   stamp: { position: "absolute", right: -SPACING.md, bottom: -SPACING.xs },
   prompt: {
     flexDirection: "row",

@@ -21,8 +21,15 @@ export function SectionHeader({ title, action }: SectionHeaderProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center", paddingTop: SPACING.sm, paddingHorizontal: 2 },
-  title: { flex: 1 },
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: SPACING.sm,
+    alignItems: "center",
+    paddingTop: SPACING.sm,
+    paddingHorizontal: 2,
+  },
+  title: { flexGrow: 1, maxWidth: "100%" },
   // The touch target overhangs the row, so that headers are equally tall with and without an action.
-  action: { marginVertical: -10, marginRight: -SPACING.lg },
+  action: { marginVertical: -10, paddingHorizontal: 0 },
 });

@@ -11,6 +11,7 @@ import { EmptyLedger } from "../../components/ledger/EmptyLedger";
 import { LedgerList } from "../../components/ledger/LedgerList";
 import { GoalCard } from "../../components/wishlist/GoalCard";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
+import { useCompactLayout } from "../../hooks/useCompactLayout";
 import { BackHeader } from "../../navigation/BackHeader";
 import type { ScreenProps } from "../../navigation/routes";
 import { PARENT_AGE_VIEW } from "../../text/ageViewLabels";
@@ -21,6 +22,7 @@ export function ChildDetailScreen({ route }: ScreenProps<"ChildDetail">): ReactE
   const { navigate } = useAppNavigation();
   const { overview, history, wishes, ledger, selection, switchToChild } = useChildDetailScreen(childId);
   const { child } = overview;
+  const { hasLargeText } = useCompactLayout();
 
   const editButton = (
     <IconButton
@@ -51,7 +53,7 @@ export function ChildDetailScreen({ route }: ScreenProps<"ChildDetail">): ReactE
         ageView={PARENT_AGE_VIEW}
         onPress={() => navigate("Wishlist", { childId })}
       />
-      <Grid columnCount={3}>
+      <Grid columnCount={hasLargeText ? 1 : 3}>
         <ActionTile
           icon="swap-horizontal"
           tone="violet"

@@ -28,7 +28,7 @@ export function LoginScreen(): ReactElement {
       </Column>
       <Row gap="sm" style={styles.assurance}>
         <Icon name="shield-checkmark" size={16} color="muted" />
-        <AppText variant="caption" color="muted">
+        <AppText variant="caption" color="muted" style={styles.assuranceText}>
           Everything stays on this phone
         </AppText>
       </Row>
@@ -39,4 +39,5 @@ export function LoginScreen(): ReactElement {
 const styles = StyleSheet.create({
   picker: { flexGrow: 1, justifyContent: "center" },
   assurance: { justifyContent: "center" },
+  assuranceText: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { AppText } from "../../components/common/AppText";
 import { Card } from "../../components/common/Card";
 import { Entrance } from "../../components/common/Entrance";
-import { Row } from "../../components/common/Flex";
+import { Column, Row } from "../../components/common/Flex";
 import type { IconName } from "../../components/common/Icon";
 import { IconTile } from "../../components/common/IconTile";
 import { Screen } from "../../components/common/Screen";
@@ -44,9 +44,11 @@ export function PrivacyScreen(): ReactElement {
           <Card>
             <Row>
               <IconTile icon={icon} tone={tone} />
-              <AppText role="heading" variant="subheading">
-                {title}
-              </AppText>
+              <Column isFilling>
+                <AppText role="heading" variant="subheading">
+                  {title}
+                </AppText>
+              </Column>
             </Row>
             <AppText color="muted">{text}</AppText>
           </Card>
