@@ -82,5 +82,12 @@ export function Keypad({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },
-  key: { flex: 1, alignItems: "center", justifyContent: "center", borderRadius: RADII.control },
+  // Yoga adds the free space to minWidth, so the empty key needs the same minWidth as the buttons.
+  key: {
+    flex: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADII.control,
+  },
 });
