@@ -31,6 +31,8 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   });
 
   function leaveForm(action: NavigationAction): void {
+    // A double tap would also close the screen below.
+    if (isClosing.current) return;
     isClosing.current = true;
     navigation.dispatch(action);
   }
