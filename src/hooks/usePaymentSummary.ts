@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
 import {
   findUnseenPayments,
@@ -12,17 +13,23 @@ export interface PaymentSummaryState {
   dismissSummary(): void;
 }
 
-/** The payments count as seen once shown, and their summary stays until it is dismissed or the session ends. */
+/** The payments count as seen once shown. Their summary stays until it is dismissed or the screen loses focus. */
 export function usePaymentSummary(): PaymentSummaryState {
+  const navigation = useNavigation();
   const unseenSummary = useQuery(findUnseenPayments);
-  const [summary, setSummary] = useState(unseenSummary);
-  if (unseenSummary !== null && unseenSummary !== summary) setSummary(unseenSummary);
+  const [seenSummary, setSeenSummary] = useState<PaymentSummary | null>(null);
 
-  const command = useCommand(markPaymentsSeen, { isRepeatable: true });
+  const command = useCommand(markPaymentsSeen, {
+    isRepeatable: true,
+    onSuccess: () => setSeenSummary(unseenSummary),
+  });
   const markSummarySeen = useEffectEvent(() => command.run());
   useEffect(() => {
     if (unseenSummary !== null) markSummarySeen();
   }, [unseenSummary]);
 
-  return { summary, dismissSummary: () => setSummary(null) };
+  // Another screen can change the currency or the records that seenSummary describes.
+  useEffect(() => navigation.addListener("blur", () => setSeenSummary(null)), [navigation]);
+
+  return { summary: unseenSummary ?? seenSummary, dismissSummary: () => setSeenSummary(null) };
 }
