@@ -8,7 +8,11 @@ import {
 import { useCommand } from "../../hooks/useCommand";
 import { QueryContext } from "../../hooks/useQuery";
 import { useRequiredContext } from "../../hooks/useRequiredContext";
-import { getReminderSettings, saveReminderPreferences } from "../../services/reminders";
+import {
+  getReminderSettings,
+  saveReminderPreferences,
+  type ReminderPreferences,
+} from "../../services/reminders";
 
 export interface ReminderSettingsState {
   /** Null while loading. */
@@ -21,7 +25,11 @@ export interface ReminderSettingsState {
 export function useReminderSettings(): ReminderSettingsState {
   const context = useRequiredContext(QueryContext);
   const [settings, setSettings] = useState<ReminderSettings | null>(null);
-  const save = useCommand(saveReminderPreferences, { isRepeatable: true, onSuccess: setSettings });
+  const save = useCommand(saveReminderPreferences, {
+    isRepeatable: true,
+    onSuccess: setSettings,
+    onError: () => setSettings(settings),
+  });
   const systemSettings = useCommand(({ adapters }) => adapters.notifier.openSystemSettings());
 
   // Unreadable settings appear as switched off, and the attempt to switch one on reports the failure.
@@ -29,17 +37,24 @@ export function useReminderSettings(): ReminderSettingsState {
     getReminderSettings(context).then(setSettings, () => setSettings(DEFAULT_REMINDER_SETTINGS));
   }, [context]);
 
-  const { enabledKinds, time } = settings ?? DEFAULT_REMINDER_SETTINGS;
+  const currentSettings = settings ?? DEFAULT_REMINDER_SETTINGS;
+
+  // The update is optimistic, so that a second change during the save includes the first.
+  function changePreferences(changes: Partial<ReminderPreferences>): void {
+    const newSettings = { ...currentSettings, ...changes };
+    setSettings(newSettings);
+    save.run(newSettings);
+  }
 
   function setKindEnabled(kind: ReminderKind, isEnabled: boolean): void {
-    const otherKinds = enabledKinds.filter((enabledKind) => enabledKind !== kind);
-    save.run({ time, enabledKinds: isEnabled ? [...otherKinds, kind] : otherKinds });
+    const otherKinds = currentSettings.enabledKinds.filter((enabledKind) => enabledKind !== kind);
+    changePreferences({ enabledKinds: isEnabled ? [...otherKinds, kind] : otherKinds });
   }
 
   return {
     settings,
     setKindEnabled,
-    setTime: (newTime) => save.run({ enabledKinds, time: newTime }),
+    setTime: (time) => changePreferences({ time }),
     openSystemSettings: systemSettings.run,
   };
 }
