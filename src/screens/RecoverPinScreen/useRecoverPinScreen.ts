@@ -2,6 +2,7 @@ import { useState } from "react";
 import { PARENT_PROFILE_ID } from "../../domain/session";
 import { useAppStore } from "../../hooks/useAppStore";
 import { useCommand } from "../../hooks/useCommand";
+import { useCurrentError } from "../../hooks/useCurrentError";
 import { useLockout } from "../../hooks/useLockout";
 import { useQuery } from "../../hooks/useQuery";
 import { getPinLength } from "../../services/auth/pins";
@@ -28,13 +29,14 @@ export function useRecoverPinScreen(): RecoverPinScreenState {
     onSuccess: () => setIsCodeVerified(true),
     onError: refreshLockout,
   });
+  const error = useCurrentError(verification.error, [typedCode]);
   const recovery = useCommand(recoverParentPin, { onSuccess: acceptCredentials });
   return {
     typedCode,
     setTypedCode,
     isCodeVerified,
     isPinReadable: useQuery(getPinLength, PARENT_PROFILE_ID) !== null,
-    errorMessage: lockoutMessage ? null : getFieldError(verification.error, "secret"),
+    errorMessage: lockoutMessage ? null : getFieldError(error, "secret"),
     lockoutMessage,
     verifyCode: () => verification.run(typedCode),
     savePin: (pin) => recovery.run(typedCode, pin),
