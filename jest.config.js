@@ -15,7 +15,8 @@ const TRANSPILED_PACKAGES = [
 ];
 
 /** Tests of code that imports no React Native, which start faster without its preset. */
-const NODE_TESTS = "/test/(domain|repositories|services|scripts)/|/test/adapters/(sqlJs|\\w*[pP]ageFetcher)";
+const NODE_TESTS =
+  "/test/(domain|repositories|services|scripts|text)/|/test/adapters/(sqlJs|\\w*[pP]ageFetcher)";
 
 const sharedOptions = {
   roots: ["<rootDir>/src", "<rootDir>/test"],
@@ -29,7 +30,7 @@ const sharedOptions = {
 const reactNativeOptions = {
   ...sharedOptions,
   // Presses and animations take no real time, and a toast's timeout does not outlive its test file.
-  fakeTimers: { enableGlobally: true, advanceTimers: true, doNotFake: ["nextTick", "queueMicrotask"] },
+  fakeTimers: { enableGlobally: true, doNotFake: ["nextTick", "queueMicrotask"] },
   setupFilesAfterEnv: ["<rootDir>/test/setup/nativeLibraries.js"],
 };
 
