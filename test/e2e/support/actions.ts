@@ -2,7 +2,11 @@ import type { Page } from "@playwright/test";
 import { DEMO_PIN } from "../../../dev/scenarios/demoPin";
 
 /** Covered screens stay in the DOM, so every locator keeps only the visible match on top. */
-export function findControl(page: Page, role: "button" | "radio" | "checkbox" | "switch" | "tab" | "textbox", name: string | RegExp) {
+export function findControl(
+  page: Page,
+  role: "button" | "radio" | "checkbox" | "switch" | "tab" | "textbox",
+  name: string | RegExp,
+) {
   return page.getByRole(role, { name, exact: true }).last();
 }
 
@@ -43,10 +47,6 @@ export async function logInAsParent(page: Page) {
   await pressButton(page, "Parent");
   await pressKeys(page, DEMO_PIN);
   await findText(page, "Your family").waitFor();
-}
-
-export async function skipSmash(page: Page) {
-  await pressButton(page, /Tap to continue/);
 }
 
 /** Waits for Child Home, and dismisses each badge celebration that covers it. */
