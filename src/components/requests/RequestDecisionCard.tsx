@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { toLocalDate } from "../../domain/localDate";
+import { useCompactLayout } from "../../hooks/useCompactLayout";
 import type { DeclineTarget } from "../../hooks/useDecline";
 import { useDisclosure } from "../../hooks/useDisclosure";
 import { useFormatter } from "../../hooks/useFormatter";
@@ -27,6 +28,7 @@ export function RequestDecisionCard({
   onDecline,
 }: RequestDecisionCardProps): ReactElement {
   const { formatRelativeDate } = useFormatter();
+  const { hasLargeText } = useCompactLayout();
   const { request, child } = pendingRequest;
   const [paidAmountMinor, setPaidAmountMinor] = useState(request.amountMinor);
   const amountSheet = useDisclosure();
@@ -40,7 +42,7 @@ export function RequestDecisionCard({
     <Card isActionable>
       <Row gap="sm" style={styles.header}>
         <Avatar child={child} size={30} />
-        <AppText variant="caption" color="muted" style={styles.byline}>
+        <AppText variant="caption" color="muted" style={hasLargeText ? styles.fullLineByline : styles.byline}>
           {`${child.name} asked · ${formatRelativeDate(toLocalDate(request.createdAt))}`}
         </AppText>
         <Button
@@ -71,7 +73,8 @@ export function RequestDecisionCard({
 }
 
 const styles = StyleSheet.create({
-  header: { marginBottom: -SPACING.xs },
+  header: { flexWrap: "wrap", justifyContent: "flex-end", marginBottom: -SPACING.xs },
   byline: { flex: 1 },
+  fullLineByline: { flexGrow: 1, flexBasis: "75%" },
   amountButton: { marginRight: -SPACING.lg },
 });

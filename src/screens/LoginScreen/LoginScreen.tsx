@@ -9,16 +9,18 @@ import { Icon } from "../../components/common/Icon";
 import { Intro } from "../../components/common/Intro";
 import { Screen } from "../../components/common/Screen";
 import { Wordmark } from "../../components/common/Wordmark";
+import { useCompactLayout } from "../../hooks/useCompactLayout";
 import { useLoginScreen } from "./useLoginScreen";
 
 export function LoginScreen(): ReactElement {
   const { profiles, selectChild, selectParent } = useLoginScreen();
+  const { hasLargeText } = useCompactLayout();
   return (
     <Screen header={<Wordmark />}>
       <Column gap="xl" style={styles.picker}>
         <Intro title="Who's saving today?" />
         <Entrance>
-          <Grid columnCount={profiles.length === 0 ? 1 : 2}>
+          <Grid columnCount={profiles.length === 0 || hasLargeText ? 1 : 2}>
             {profiles.map((profile) => (
               <ChildProfileTile key={profile.id} profile={profile} onPress={() => selectChild(profile)} />
             ))}
