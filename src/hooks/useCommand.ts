@@ -1,13 +1,12 @@
 import { useRef, useState } from "react";
 import type { ServiceContext } from "../services/context";
 import { toUserError, type UserError } from "../text/errorMessages";
+import { DOUBLE_TAP_INTERVAL_MS } from "../theme/doubleTap";
 import { useAdapters } from "./useAdapters";
 import { AppStoreContext } from "./useAppStore";
 import { useRequiredContext } from "./useRequiredContext";
 import { useToast } from "./useToast";
 
-/** The second tap of a double tap arrives within this interval, possibly on the row that took the first one's position. */
-const DOUBLE_TAP_INTERVAL_MS = 350;
 /** Lets the progress indicator paint before a slow command blocks the JavaScript thread. */
 const PROGRESS_PAINT_DELAY_MS = 50;
 

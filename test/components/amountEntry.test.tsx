@@ -1,11 +1,11 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { fireEventAsync, screen } from "@testing-library/react-native";
 import { AmountDisplay } from "../../src/components/forms/AmountDisplay";
 import { AmountField } from "../../src/components/forms/AmountField";
 import { LIGHT_THEME } from "../../src/theme/colors";
 import { renderWithProviders } from "./renderWithProviders";
 
 async function pressButtons(names) {
-  for (const name of names) await userEvent.press(screen.getByRole("button", { name }));
+  for (const name of names) await fireEventAsync.press(screen.getByRole("button", { name }));
 }
 
 describe("AmountField", () => {

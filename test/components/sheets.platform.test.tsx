@@ -1,4 +1,4 @@
-import { act, screen, userEvent, within } from "@testing-library/react-native";
+import { act, fireEventAsync, screen, within } from "@testing-library/react-native";
 import { useState } from "react";
 import { Modal } from "react-native";
 import { ConfirmSheet } from "../../src/components/common/ConfirmSheet";
@@ -27,7 +27,7 @@ function SheetFlow({ initialSheet }) {
 }
 
 function pressButton(name) {
-  return userEvent.press(screen.getByRole("button", { name }));
+  return fireEventAsync.press(screen.getByRole("button", { name }));
 }
 
 describe("Sheet", () => {

@@ -21,7 +21,10 @@ test("inbox @main", async ({ page }) => {
 test("chores", async ({ page }) => {
   await openTab(page, "Chores");
   await captureScrolled(page, "approvals-chores");
-  await page.getByRole("button", { name: /^More for/ }).first().click();
+  await page
+    .getByRole("button", { name: /^More for/ })
+    .first()
+    .click();
   await captureState(page, "approvals-chores-menu");
   await pressButton(page, "Remove");
   await captureState(page, "approvals-chores-remove");

@@ -1,5 +1,13 @@
 import { DEMO_PIN } from "../../dev/scenarios/demoPin";
-import { dismissBadges, fillAmount, fillField, findText, openTab, pressButton, pressKeys } from "../e2e/support/actions";
+import {
+  dismissBadges,
+  fillAmount,
+  fillField,
+  findText,
+  openTab,
+  pressButton,
+  pressKeys,
+} from "../e2e/support/actions";
 import { test } from "../e2e/support/fixtures";
 import { openPreview } from "../e2e/support/openPreview";
 import { captureScrolled, captureState } from "./capture";

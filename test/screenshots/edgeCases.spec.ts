@@ -87,8 +87,9 @@ test("wrong clock", async ({ page }) => {
 test("badge celebration", async ({ page }) => {
   await openPreview(page, { scenario: "new-child" });
   await logInAsParent(page);
-  for (const label of ["Add money for Mia", "€5", "Add €5.00", "Log out", "Mia"])
+  for (const label of ["Add money for Mia", "€5", "Add €5.00", "Log out", "Mia"]) {
     await pressButton(page, label);
+  }
   await captureState(page, "child-badge-celebration");
 });
 

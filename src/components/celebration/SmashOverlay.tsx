@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import deductionSmash from "../../../assets/animations/deduction-smash.json";
@@ -10,6 +10,7 @@ import { SPACING } from "../../theme/layout";
 import { Piggy } from "../artwork/Piggy";
 import { AmountText } from "../common/AmountText";
 import { AppText } from "../common/AppText";
+import { GuardedPressable } from "../common/GuardedPressable";
 import { CelebrationLayout } from "./CelebrationLayout";
 import { FRAME_RATE, SMASH_FRAMES } from "./smashTimeline";
 import { useDismissal } from "./useDismissal";
@@ -72,7 +73,7 @@ export function SmashOverlay({ amountMinor, caption, onDismiss }: SmashOverlayPr
         </View>
       )}
       action={
-        <Pressable
+        <GuardedPressable
           role="button"
           aria-label="Tap to continue"
           onPress={dismissOverlay}
@@ -81,7 +82,7 @@ export function SmashOverlay({ amountMinor, caption, onDismiss }: SmashOverlayPr
           <AppText variant="label" color="onGradient" align="center" style={styles.hint}>
             Tap to continue
           </AppText>
-        </Pressable>
+        </GuardedPressable>
       }
     >
       <AmountText variant="hero" color="onGradient" align="center">

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -8,6 +8,7 @@ import { useEntranceStyle } from "../../theme/motion";
 import { useTheme } from "../../theme/useTheme";
 import { AppText } from "./AppText";
 import { FieldScrollView } from "./FieldScrollView";
+import { GuardedPressable } from "./GuardedPressable";
 import { IconButton } from "./IconButton";
 import { ModalLayer } from "./ModalLayer";
 import { useDragToDismiss } from "./useDragToDismiss";
@@ -40,7 +41,7 @@ export function Sheet({ title, children, footer, onClose }: SheetProps): ReactEl
         aria-hidden
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }, fadeStyle]}
       >
-        <Pressable tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+        <GuardedPressable tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
       </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"

@@ -21,7 +21,7 @@ const ICON_BY_TONE: Record<ToastTone, IconName> = {
 };
 
 export function ToastCard({ toast }: { toast: Toast }): ReactElement {
-  const { colors, shadows } = useTheme();
+  const { tones, shadows } = useTheme();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const anchorStyle = { width: Math.min(width, MAX_COLUMN_WIDTH) - 2 * SPACING.gutter, height: insets.top };
@@ -33,7 +33,14 @@ export function ToastCard({ toast }: { toast: Toast }): ReactElement {
         <View
           accessible
           role="status"
-          style={[styles.card, { backgroundColor: colors.raised, boxShadow: shadows.floating }]}
+          style={[
+            styles.card,
+            {
+              backgroundColor: tones[toast.tone].background,
+              borderColor: tones[toast.tone].foreground,
+              boxShadow: shadows.floating,
+            },
+          ]}
         >
           <IconTile icon={ICON_BY_TONE[toast.tone]} tone={toast.tone} size={36} />
           <AppText variant="label" style={styles.message}>
@@ -47,9 +54,10 @@ export function ToastCard({ toast }: { toast: Toast }): ReactElement {
 
 const styles = StyleSheet.create({
   // Out of flow, so that gluestack's containers do not grow over the header and take its touches.
-  overhang: { position: "absolute", left: 0, right: 0, alignItems: "center" },
+  overhang: { position: "absolute", left: 0, right: 0 },
   card: {
-    maxWidth: "100%",
+    minHeight: 56,
+    borderWidth: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.md,

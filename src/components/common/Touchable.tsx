@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 import { MIN_TOUCH_SIZE } from "../../theme/layout";
+import { GuardedPressable } from "./GuardedPressable";
 
 interface TouchableProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
@@ -10,7 +11,7 @@ interface TouchableProps extends Omit<PressableProps, "style"> {
 export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactElement {
   const isDimmed = disabled && !pressableProps["aria-busy"];
   return (
-    <Pressable
+    <GuardedPressable
       role="button"
       disabled={disabled}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, isDimmed && styles.dimmed]}

@@ -1,5 +1,6 @@
-import type { Page } from "@playwright/test";
+import type { Locator, Page } from "@playwright/test";
 import { DEMO_PIN } from "../../../dev/scenarios/demoPin";
+import { DOUBLE_TAP_INTERVAL_MS } from "../../../src/theme/doubleTap";
 
 /** Covered screens stay in the DOM, so every locator keeps only the visible match on top. */
 export function findControl(
@@ -14,12 +15,22 @@ export function findText(page: Page, text: string | RegExp) {
   return page.getByText(text, { exact: true }).filter({ visible: true }).last();
 }
 
+/** Without the pause, two presses at one position would count as a double tap. */
+async function tapControl(control: Locator) {
+  await control.page().waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+  await control.click();
+}
+
+export async function pauseClock(page: Page) {
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 2000));
+}
+
 export async function pressButton(page: Page, name: string | RegExp) {
-  await findControl(page, "button", name).click();
+  await tapControl(findControl(page, "button", name));
 }
 
 export async function openTab(page: Page, name: string) {
-  await findControl(page, "tab", new RegExp(`^${name}`)).click();
+  await tapControl(findControl(page, "tab", new RegExp(`^${name}`)));
 }
 
 export async function fillField(page: Page, label: string | RegExp, text: string) {
@@ -27,7 +38,8 @@ export async function fillField(page: Page, label: string | RegExp, text: string
 }
 
 export async function pressKeys(page: Page, keys: string) {
-  for (const key of keys) await pressButton(page, key === "." ? "Decimal separator" : key);
+  await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+  for (const key of keys) await findControl(page, "button", key === "." ? "Decimal separator" : key).click();
 }
 
 export async function fillAmount(page: Page, label: string, keys: string) {
