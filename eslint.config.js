@@ -96,6 +96,7 @@ module.exports = defineConfig([
     rules: {
       // axios, papaparse and pluralize document their functions as members of the default export.
       "import/no-named-as-default-member": "off",
+      curly: ["error", "multi-line"],
       "import/no-restricted-paths": ["error", { zones: IMPORT_ZONES }],
     },
   },

@@ -41,8 +41,9 @@ function appendKey(text: string, key: DigitKey | "decimal"): string {
 
 function isValidText(text: string, fractionDigits: number): boolean {
   const [, fractionPart] = text.split(".");
-  if (fractionPart !== undefined && (fractionDigits === 0 || fractionPart.length > fractionDigits))
+  if (fractionPart !== undefined && (fractionDigits === 0 || fractionPart.length > fractionDigits)) {
     return false;
+  }
   const amountMinor = parseAmount(text, fractionDigits);
   return amountMinor !== null && amountMinor <= getAmountLimits(fractionDigits).maxMinor;
 }

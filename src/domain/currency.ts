@@ -1,6 +1,5 @@
 import { data as isoCurrencies } from "currency-codes";
 import { ServiceError } from "./ServiceError";
-import { toSearchText } from "./text";
 
 export interface Currency {
   /** ISO 4217 */
@@ -18,7 +17,7 @@ const DEFAULT_CURRENCY_CODE = "EUR";
 // ISO 4217 also lists metals, bond-market units, indexed funds and test codes.
 const NON_CIRCULATING_CODE = /^(XA[GU]|XB.|XDR|XP[DT]|XSU|XTS|XUA|XXX|BOV|CH[EW]|CLF|COU|MXV|USN|UY[IW])$/;
 
-const CURRENCY_OPTIONS: CurrencyOption[] = isoCurrencies
+export const CURRENCY_OPTIONS: CurrencyOption[] = isoCurrencies
   .filter(({ code }) => !NON_CIRCULATING_CODE.test(code))
   .map(({ code, digits, currency, countries }) => ({
     code,
@@ -33,23 +32,12 @@ export function findCurrency(code: string | null): CurrencyOption | undefined {
 
 export function getCurrency(code: string): CurrencyOption {
   const currency = findCurrency(code);
-  if (!currency)
+  if (!currency) {
     throw new ServiceError("unknown_currency", `code ${code} is not a circulating ISO 4217 currency`);
+  }
   return currency;
 }
 
 export function getSuggestedCurrency(deviceCurrencyCode: string | null): CurrencyOption {
   return findCurrency(deviceCurrencyCode) ?? getCurrency(DEFAULT_CURRENCY_CODE);
-}
-
-/** Matches code, name or country. A currency whose code equals `query` comes first. */
-export function searchCurrencies(query: string): CurrencyOption[] {
-  const searchText = toSearchText(query);
-  const exactMatch = findCurrency(searchText.toUpperCase());
-  const otherMatches = CURRENCY_OPTIONS.filter(
-    (option) =>
-      option !== exactMatch &&
-      toSearchText([option.code, option.name, ...option.countries].join(" ")).includes(searchText),
-  );
-  return exactMatch ? [exactMatch, ...otherMatches] : otherMatches;
 }

@@ -70,8 +70,9 @@ function listAllowanceTexts(
   const texts: DatedText[] = [];
   for (const { dueDate, childIds } of iterateScheduledPayments(allowancePlans)) {
     if (texts.length === MAX_REMINDERS_PER_KIND) break;
-    if (dueDate >= firstDate)
+    if (dueDate >= firstDate) {
       texts.push({ date: dueDate, text: `It's payday for ${joinNames(children, childIds)}!` });
+    }
   }
   return texts;
 }

@@ -30,8 +30,9 @@ export function validateText(field: keyof typeof TEXT_RULES, text: string): stri
   const line = text.replace(/[\p{Cc}\p{Cs}]+/gu, " ").trim();
   const length = getTextLength(line);
   if (length === 0 && emptyCode) throw new ServiceError(emptyCode, `${field} is empty`);
-  if (length > maxLength)
+  if (length > maxLength) {
     throw new ServiceError(tooLongCode, `${field} length ${length} exceeds ${maxLength}`);
+  }
   return line;
 }
 

@@ -1,3 +1,5 @@
+import { ServiceError } from "./ServiceError";
+
 export const WISH_ICONS = [
   "gift",
   "game",
@@ -38,4 +40,8 @@ export function isPriced(wishItem: WishItem): wishItem is PricedWishItem {
 
 export function isAffordable(wishItem: WishItem, balanceMinor: number): boolean {
   return isPriced(wishItem) && balanceMinor >= wishItem.priceMinor;
+}
+
+export function assertWishItemActive({ id, status }: WishItem): void {
+  if (status !== "active") throw new ServiceError("invalid_state", `wishItemId ${id} has status ${status}`);
 }

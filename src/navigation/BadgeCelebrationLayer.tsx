@@ -5,7 +5,7 @@ import { useAppStore } from "../hooks/useAppStore";
 import { useCommand } from "../hooks/useCommand";
 import { useFormatter } from "../hooks/useFormatter";
 import { findUnseenBadge, markBadgeSeen } from "../services/badges/badges";
-import { BADGE_NAMES, describeBadgeGoal } from "../text/badgeLabels";
+import { BADGE_NAMES, describeBadge } from "../text/badgeLabels";
 
 interface BadgeCelebrationLayerProps {
   childId: string;
@@ -26,7 +26,7 @@ export function BadgeCelebrationLayer({ childId, children }: BadgeCelebrationLay
       key={unlock.id}
       badgeKey={unlock.badgeKey}
       name={BADGE_NAMES[unlock.badgeKey]}
-      description={describeBadgeGoal(unlock.badgeKey, formatter)}
+      description={describeBadge(unlock.badgeKey, formatter).achievement}
       onDismiss={() => markSeen.run(unlock.id)}
     />
   );

@@ -22,6 +22,12 @@ export function listPendingRequestsOfChild(database: Database, childId: string):
   return database.getAllSync(sql, [childId]);
 }
 
+export function findPendingRequestForWishItem(database: Database, wishItemId: string): SpendRequest | null {
+  return database.getFirstSync("SELECT * FROM spendRequests WHERE status = 'pending' AND wishItemId = ?", [
+    wishItemId,
+  ]);
+}
+
 /** Newest decision first. */
 export function listDecidedRequests(
   database: Database,

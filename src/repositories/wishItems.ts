@@ -21,10 +21,14 @@ export function findCheapestActiveWishItem(database: Database, childId: string):
   );
 }
 
-/** Newest first. */
+/** Newest first. `priceMinor` is the amount that was actually paid. */
 export function listBoughtWishItems(database: Database, childId: string): WishItem[] {
-  const sql = "SELECT * FROM wishItems WHERE childId = ? AND status = 'bought' ORDER BY rowid DESC";
-  return database.getAllSync(sql, [childId]);
+  return database.getAllSync(
+    `SELECT id, childId, url, title, imageUri, icon, status, createdAt,
+       (SELECT amountMinor FROM spendRequests WHERE wishItemId = wishItems.id ORDER BY rowid DESC) AS priceMinor
+     FROM wishItems WHERE childId = ? AND status = 'bought' ORDER BY rowid DESC`,
+    [childId],
+  );
 }
 
 export function countBoughtWishItems(database: Database, childId: string): number {

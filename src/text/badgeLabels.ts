@@ -1,6 +1,7 @@
 import pluralize from "pluralize";
 import type { BadgeKey, BadgeProgress } from "../domain/badge";
 import { toMinorUnits } from "../domain/money";
+import type { LockedBadge } from "../services/badges/badges";
 import type { Formatter } from "./createFormatter";
 
 export const BADGE_NAMES: Record<BadgeKey, string> = {
@@ -14,22 +15,37 @@ export const BADGE_NAMES: Record<BadgeKey, string> = {
   thoughtful: "Thoughtful",
 };
 
-export function describeBadgeGoal(badgeKey: BadgeKey, { currency, formatShortMoney }: Formatter): string {
-  function describeBalanceGoal(wholeUnits: number): string {
-    return `Save up ${formatShortMoney(toMinorUnits(wholeUnits, currency.fractionDigits))}.`;
+interface BadgeDescription {
+  goal: string;
+  achievement: string;
+}
+
+export function describeBadge(
+  badgeKey: BadgeKey,
+  { currency, formatShortMoney }: Formatter,
+): BadgeDescription {
+  function describeBalanceBadge(wholeUnits: number): BadgeDescription {
+    const amount = formatShortMoney(toMinorUnits(wholeUnits, currency.fractionDigits));
+    return { goal: `Save up ${amount}.`, achievement: `You saved up ${amount}.` };
   }
 
-  const goals: Record<BadgeKey, string> = {
-    first_coin: "Get your very first money.",
-    saver_10: describeBalanceGoal(10),
-    saver_50: describeBalanceGoal(50),
-    saver_100: describeBalanceGoal(100),
-    goal_getter: "Save for a wish and buy it.",
-    helper: "Get paid for 5 chores.",
-    patient_pig: "Keep your money for 30 days without spending.",
-    thoughtful: "Ask before you spend, and get a yes 3 times.",
+  const descriptions: Record<BadgeKey, BadgeDescription> = {
+    first_coin: { goal: "Get your very first money.", achievement: "Your savings have started." },
+    saver_10: describeBalanceBadge(10),
+    saver_50: describeBalanceBadge(50),
+    saver_100: describeBalanceBadge(100),
+    goal_getter: { goal: "Save for a wish and buy it.", achievement: "You saved for a wish and bought it." },
+    helper: { goal: "Get paid for 5 chores.", achievement: "You've been paid for 5 chores." },
+    patient_pig: {
+      goal: "Keep your money for 30 days without spending.",
+      achievement: "You went 30 days without spending.",
+    },
+    thoughtful: {
+      goal: "Ask before you spend, and get a yes 3 times.",
+      achievement: "You asked first, and got a yes 3 times.",
+    },
   };
-  return goals[badgeKey];
+  return descriptions[badgeKey];
 }
 
 /** `2 of 3` */
@@ -37,18 +53,15 @@ export function describeBadgeProgress(
   { current, target, unit }: BadgeProgress,
   formatter: Formatter,
 ): string {
-  if (unit === "minorUnits")
+  if (unit === "minorUnits") {
     return `${formatter.formatShortMoney(current)} of ${formatter.formatShortMoney(target)}`;
+  }
   return unit === "days" ? `${current} of ${target} days` : `${current} of ${target}`;
 }
 
-export function describeBadgeRemainder(
-  { current, target, unit }: BadgeProgress,
-  formatter: Formatter,
-): string {
-  const remainder = target - current;
-  if (unit === "minorUnits") return `Just ${formatter.formatMoney(remainder)} more to save`;
-  return unit === "days"
-    ? `${remainder} more ${pluralize("day", remainder)} without spending`
-    : `Just ${remainder} to go`;
+export function describeNextStep({ badgeKey, progress }: LockedBadge, formatter: Formatter): string {
+  const remainder = progress.target - progress.current;
+  if (progress.current === 0 || progress.unit === "count") return describeBadge(badgeKey, formatter).goal;
+  if (progress.unit === "minorUnits") return `Just ${formatter.formatMoney(remainder)} more to save`;
+  return `${remainder} more ${pluralize("day", remainder)} without spending`;
 }

@@ -36,8 +36,9 @@ export function describeTradeOff(
   formatter: Formatter,
 ): string {
   const title = toMidSentenceCase(wishItem.title);
-  if (delayDays === null)
+  if (delayDays === null) {
     return `You would need ${formatter.formatMoney(remainingMinor)} more for your ${title}`;
+  }
   if (delayDays === 0) return `Your ${title} would still be on time`;
   return `Your ${title} would be ${describeDuration(delayDays)} later`;
 }

@@ -1,4 +1,5 @@
-import { getCurrency, getSuggestedCurrency, searchCurrencies } from "../../src/domain/currency";
+import { getCurrency, getSuggestedCurrency } from "../../src/domain/currency";
+import { searchCurrencies } from "../../src/domain/currencySearch";
 import { matchErrorCode } from "../support/matchErrorCode";
 
 it.each([
@@ -27,6 +28,9 @@ it.each([
   ["germany", "EUR"],
   ["cote d’ivoire", "XOF"],
   ["ron", "RON"],
+  ["UK", "GBP"],
+  ["£", "GBP"],
+  ["dollars", "USD"],
 ])("for the query %j lists %s first", (query, expectedCode) => {
   expect(searchCurrencies(query)[0]?.code).toBe(expectedCode);
 });

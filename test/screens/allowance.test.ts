@@ -162,6 +162,7 @@ describe("the interest form", () => {
     await openInterestForm();
 
     await pressButton("Switch interest off");
+    await pressButton("Switch off");
 
     expect(getControl("button", "Interest")).toHaveTextContent(/Off/);
   });

@@ -64,8 +64,9 @@ describe("Restore a backup in Settings", () => {
   it("shows the date, children and balances before it replaces anything", async () => {
     await chooseBackupFile(context, backupText);
 
-    for (const text of ["8 Jan 2027, 10:00", "Zoë", "€21.15"])
+    for (const text of ["8 Jan 2027, 10:00", "Zoë", "€21.15"]) {
       expect(screen.getByText(text)).toBeOnTheScreen();
+    }
     expect(getChildren(context)).toMatchObject([{ name: "Mia" }]);
   });
 

@@ -3,7 +3,7 @@ import { createLoggedOutContext } from "../support/contexts";
 import { createFamily } from "../support/createFamily";
 import { insertAllowanceRule, insertChild, insertTransaction } from "../support/factories";
 import { getBalanceMinor } from "../support/queries";
-import { advanceTimers, backgroundApp, relaunchApp, renderApp } from "../support/renderApp";
+import { advanceTimers, backgroundApp, relaunchApp, renderApp, renderAppAsChild } from "../support/renderApp";
 import { runCatchUpOn } from "../support/runCatchUpOn";
 import { setDatabaseReadOnly } from "../support/setDatabaseReadOnly";
 import {
@@ -148,4 +148,14 @@ describe("payments made under a wrong clock", () => {
     expect(screen.getByText(/Mia has already spent €1\.50 of that money/)).toBeOnTheScreen();
     expect(screen.queryByText("Put it right")).not.toBeOnTheScreen();
   });
+});
+
+it("announces a young child's allowance as payday", async () => {
+  const family = await createFamily({ birthYear: 2021 });
+  insertAllowanceRule(family.context, { childId: family.childId });
+  family.context.adapters.clock.setDate("2027-01-11");
+
+  await renderAppAsChild(family.context, family.childId);
+
+  expect(screen.getByText("Payday!")).toBeOnTheScreen();
 });

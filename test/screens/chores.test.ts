@@ -1,6 +1,7 @@
 import { fireEventAsync, screen } from "@testing-library/react-native";
-import { markChoreDone } from "../../src/services/chores/choreWorkflow";
+import { finishChore, markChoreDone } from "../../src/services/chores/choreWorkflow";
 import { getInbox } from "../../src/services/requests/requestQueries";
+import { createChildContext } from "../support/contexts";
 import { createFamily } from "../support/createFamily";
 import { insertChild, insertChore } from "../support/factories";
 import { advanceTimers, renderApp, renderAppAsChild } from "../support/renderApp";
@@ -239,4 +240,27 @@ describe("finished chores in the Inbox", () => {
     expect(screen.getByRole("alert")).toHaveTextContent(/nothing was changed/);
     expect(screen.getByLabelText("Reason (optional)")).toHaveDisplayValue("Not yet");
   });
+});
+
+it("creates an open copy of an approved one-off chore", async () => {
+  markChoreDone(context, insertChore(context, { childId, title: "Wash the car", repeat: "none" }));
+  await renderApp(context);
+  await openTab("Chores");
+  await pressButton("More for Wash the car");
+
+  await pressButton("Set it again");
+
+  expect(getControl("button", "Mark done: Wash the car")).toBeOnTheScreen();
+});
+
+it("shows a young child one tile for a daily chore whose last occurrence is undecided", async () => {
+  const youngChildId = insertChild(context, { name: "Tom", birthYear: 2021 });
+  const choreId = insertChore(context, { childId: youngChildId, title: "Make the bed", repeat: "daily" });
+  finishChore(createChildContext(context, youngChildId), choreId);
+  context.adapters.clock.setDate("2027-01-09");
+
+  await renderAppAsChild(context, youngChildId);
+
+  expect(screen.getAllByText("Make the bed")).toHaveLength(1);
+  expect(getControl("button", "I finished it")).toBeOnTheScreen();
 });

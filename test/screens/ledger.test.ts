@@ -71,7 +71,7 @@ describe("the ledger", () => {
   });
 
   it("loads the next page at the end of the list", async () => {
-    for (let index = 0; index < 70; index += 1) insertTransaction(context, { childId });
+    for (let index = 0; index < 70; index += 1) insertTransaction(context, { childId, note: "Birthday" });
     await openLedger();
     const getList = () => screen.UNSAFE_getAllByType(FlashList.type).at(-1);
     expect(getList().props.data).toHaveLength(30);

@@ -206,3 +206,14 @@ describe("the wishlist", () => {
     expect(getWishItems()).toMatchObject([{ title: "Scooter", priceMinor: 6000, icon: "bike" }]);
   });
 });
+
+it("lets a parent buy an affordable wish for the child", async () => {
+  insertWishItem(context, { childId, title: "Toy Robot", priceMinor: 600 });
+  await renderApp(context);
+  await pressButton("Mia");
+  await pressButton("Toy Robot");
+
+  await pressButton("Buy for €6.00");
+
+  expect(screen.getByText("Mia now has €36.50")).toBeOnTheScreen();
+});

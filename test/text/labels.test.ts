@@ -1,4 +1,4 @@
-import { describeBadgeGoal, describeBadgeProgress, describeBadgeRemainder } from "../../src/text/badgeLabels";
+import { describeBadge, describeBadgeProgress, describeNextStep } from "../../src/text/badgeLabels";
 import { describeChoreDate, describeReward } from "../../src/text/choreLabels";
 import { createFormatter } from "../../src/text/createFormatter";
 import {
@@ -136,17 +136,17 @@ describe("badge labels", () => {
   it("states a balance goal in whole units of the currency", () => {
     const yenFormatter = createFormatter("en-US", { code: "JPY", fractionDigits: 0 }, "2027-01-08");
 
-    expect(describeBadgeGoal("saver_50", formatter)).toBe("Save up €50.");
-    expect(describeBadgeGoal("saver_50", yenFormatter)).toBe("Save up ¥50.");
+    expect(describeBadge("saver_50", formatter).goal).toBe("Save up €50.");
+    expect(describeBadge("saver_50", yenFormatter).goal).toBe("Save up ¥50.");
   });
 
   it.each([
     [{ unit: "minorUnits", current: 4250, target: 5000 }, "€42.50 of €50", "Just €7.50 more to save"],
     [{ unit: "days", current: 29, target: 30 }, "29 of 30 days", "1 more day without spending"],
-    [{ unit: "count", current: 2, target: 3 }, "2 of 3", "Just 1 to go"],
+    [{ unit: "count", current: 2, target: 3 }, "2 of 3", "Ask before you spend, and get a yes 3 times."],
   ])("describes %j as %j and %j", (progress, expectedProgress, expectedRemainder) => {
     expect(describeBadgeProgress(progress, formatter)).toBe(expectedProgress);
-    expect(describeBadgeRemainder(progress, formatter)).toBe(expectedRemainder);
+    expect(describeNextStep({ badgeKey: "thoughtful", progress }, formatter)).toBe(expectedRemainder);
   });
 });
 

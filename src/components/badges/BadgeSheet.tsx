@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { getProgressRatio } from "../../domain/badge";
 import { toLocalDate } from "../../domain/localDate";
 import { useFormatter } from "../../hooks/useFormatter";
-import { BADGE_NAMES, describeBadgeGoal, describeBadgeProgress } from "../../text/badgeLabels";
+import { BADGE_NAMES, describeBadge, describeBadgeProgress } from "../../text/badgeLabels";
 import { BadgeMedal } from "../artwork/BadgeMedal";
 import { AppText } from "../common/AppText";
 import { Card } from "../common/Card";
@@ -26,7 +26,7 @@ export function BadgeSheet({ badge, onClose }: { badge: BadgeView; onClose(): vo
           <AppText variant="label" color="muted">
             How to earn it
           </AppText>
-          <AppText variant="heading">{describeBadgeGoal(badge.badgeKey, formatter)}</AppText>
+          <AppText variant="heading">{describeBadge(badge.badgeKey, formatter).goal}</AppText>
         </Column>
         {isLocked ? (
           <>

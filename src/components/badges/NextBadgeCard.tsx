@@ -5,7 +5,7 @@ import { useCompactLayout } from "../../hooks/useCompactLayout";
 import { useFormatter } from "../../hooks/useFormatter";
 import type { LockedBadge } from "../../services/badges/badges";
 import type { ChildOverview } from "../../services/children/childQueries";
-import { BADGE_NAMES, describeBadgeGoal, describeBadgeRemainder } from "../../text/badgeLabels";
+import { BADGE_NAMES, describeNextStep } from "../../text/badgeLabels";
 import { SPACING } from "../../theme/layout";
 import { BadgeMedal } from "../artwork/BadgeMedal";
 import { Piggy } from "../artwork/Piggy";
@@ -38,9 +38,7 @@ export function NextBadgeCard({
           {badge && (
             <Column gap="sm">
               <AppText variant="caption" color="onGradient">
-                {badge.progress.current === 0
-                  ? describeBadgeGoal(badge.badgeKey, formatter)
-                  : describeBadgeRemainder(badge.progress, formatter)}
+                {describeNextStep(badge, formatter)}
               </AppText>
               <ProgressBar
                 ratio={getProgressRatio(badge.progress)}

@@ -24,7 +24,9 @@ interface ChoreTilesProps {
 
 /** Picture tiles for the young view. A tile keeps its position when its chore is finished. */
 export function ChoreTiles({ groups, onFinish, onRevert }: ChoreTilesProps): ReactElement {
-  const chores = [...groups.available, ...groups.finished].sort((first, second) =>
+  // A finished chore that has come round again would be a second, identical tile.
+  const finishedChores = groups.finished.filter((chore) => chore.successorDate === null);
+  const chores = [...groups.available, ...finishedChores].sort((first, second) =>
     first.title.localeCompare(second.title),
   );
   return (

@@ -16,13 +16,15 @@ interface LedgerRowProps {
 export const LedgerRow = memo(function LedgerRow({ entry, onSelect }: LedgerRowProps): ReactElement {
   const { formatMoney, formatSignedMoney, formatRelativeDate } = useFormatter();
   const { isNarrow } = useCompactLayout();
+  const title = getTransactionTitle(entry);
+  const date = formatRelativeDate(entry.date);
   const kindLabel = entry.isReversed ? "Undone" : CATEGORY_LABELS[entry.category];
   const effectiveColor = entry.amountMinor > 0 ? "mint" : "text";
   return (
     <ListRow
-      title={getTransactionTitle(entry)}
+      title={title}
       titleColor={isReversible(entry) ? "text" : "muted"}
-      subtitle={`${kindLabel} · ${formatRelativeDate(entry.date)}`}
+      subtitle={kindLabel === title ? date : `${kindLabel} · ${date}`}
       leading={<EntryIcon entry={entry} size={isNarrow ? 32 : 44} />}
       trailing={
         <>

@@ -1,7 +1,8 @@
 import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { searchCurrencies, type CurrencyOption } from "../../domain/currency";
+import type { CurrencyOption } from "../../domain/currency";
+import { searchCurrencies } from "../../domain/currencySearch";
 import { LIST_CONTENT_STYLE, RADII, SPACING } from "../../theme/layout";
 import { useTheme } from "../../theme/useTheme";
 import { AppText } from "../common/AppText";

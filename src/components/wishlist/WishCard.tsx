@@ -26,7 +26,7 @@ export function WishCard({ wish, child, ageView, action, onEdit }: WishCardProps
       <Surface onPress={onEdit}>
         <WishSummary wish={wish} child={child} ageView={ageView} pictureSize={92} />
       </Surface>
-      {action && <Button {...action} variant={wish.hasPendingRequest ? "tonal" : "primary"} />}
+      {action && <Button {...action} variant={wish.pendingRequest ? "tonal" : "primary"} />}
     </Card>
   );
 }

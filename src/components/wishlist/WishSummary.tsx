@@ -51,12 +51,13 @@ export function WishSummary({ wish, child, ageView, pictureSize }: WishSummaryPr
 
 function WishStatusLine({ wish, child, ageView }: Omit<WishSummaryProps, "pictureSize">): ReactElement {
   const formatter = useFormatter();
-  const { wishItem, forecast, hasPendingRequest } = wish;
-  const waitingPill = hasPendingRequest && (
+  const { wishItem, forecast, pendingRequest } = wish;
+  const waitingPill = pendingRequest && (
     <StatusPill label={CHILD_WORDING[ageView].waitingLabel} tone="gold" icon="hourglass" />
   );
-  if (!isPriced(wishItem))
+  if (!isPriced(wishItem)) {
     return waitingPill || <StatusPill label="Add the price" tone="violet" icon="pricetag" />;
+  }
   return (
     <Column gap="xs">
       {isAffordable(wishItem, child.balanceMinor) ? (

@@ -93,6 +93,7 @@ export function AllowanceFormScreen({ route }: ScreenProps<"AllowanceForm">): Re
       )}
       <DateTimeField
         label="Start date"
+        hint={rule && "Changes never add or alter past paydays."}
         mode="date"
         value={toDate(values.startDate)}
         onChange={(date) => setValues({ startDate: toLocalDate(date) })}

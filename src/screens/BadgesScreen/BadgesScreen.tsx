@@ -11,10 +11,10 @@ import { BADGE_KEYS } from "../../domain/badge";
 import { useCompactLayout } from "../../hooks/useCompactLayout";
 import { useIsParent } from "../../hooks/useIsParent";
 import { useQuery } from "../../hooks/useQuery";
-import { BackHeader } from "../../navigation/BackHeader";
 import type { ScreenProps } from "../../navigation/routes";
 import { getBadges } from "../../services/badges/badges";
 import { getChildOverview } from "../../services/children/childQueries";
+import { ChildScopedHeader } from "../shared/ChildScopedHeader";
 
 export function BadgesScreen({ route }: ScreenProps<"Badges">): ReactElement {
   const { childId } = route.params;
@@ -24,7 +24,11 @@ export function BadgesScreen({ route }: ScreenProps<"Badges">): ReactElement {
   const { unlocked, locked } = useQuery(getBadges, childId);
   const [selectedBadge, setSelectedBadge] = useState<BadgeView | null>(null);
   return (
-    <Screen header={isParent ? <BackHeader title="Badges" /> : <TabHeader title="Badges" />}>
+    <Screen
+      header={
+        isParent ? <ChildScopedHeader childId={childId} title="Badges" /> : <TabHeader title="Badges" />
+      }
+    >
       <Entrance>
         <NextBadgeCard badge={locked[0]} overview={overview} />
       </Entrance>

@@ -1,6 +1,7 @@
 import type { ComponentType, ReactElement } from "react";
 import { AccountCard } from "../../components/children/AccountCard";
 import { CoinPileCard } from "../../components/children/CoinPileCard";
+import { PaymentCoinsCard } from "../../components/children/PaymentCoinsCard";
 import { PotCard } from "../../components/children/PotCard";
 import { Entrance } from "../../components/common/Entrance";
 import { Column } from "../../components/common/Flex";
@@ -35,7 +36,11 @@ export function ChildHomeScreen({ route }: ScreenProps<"ChildHome">): ReactEleme
   const paymentSummary = usePaymentSummary();
   return (
     <Screen header={<ChildHomeHeader {...overview} />}>
-      <PaymentSummaryBanner {...paymentSummary} />
+      {overview.ageView === "young" ? (
+        <PaymentCoinsCard {...paymentSummary} />
+      ) : (
+        <PaymentSummaryBanner {...paymentSummary} />
+      )}
       <Entrance>
         <Column>
           {SECTIONS_BY_AGE_VIEW[overview.ageView].map((HomeSection, index) => (

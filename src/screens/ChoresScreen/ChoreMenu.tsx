@@ -3,7 +3,7 @@ import { MenuSheet, type MenuAction } from "../../components/common/MenuSheet";
 import { isChoreReopenable, type Chore } from "../../domain/chore";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useCommand } from "../../hooks/useCommand";
-import { reopenChore } from "../../services/chores/choreCommands";
+import { createChores, reopenChore } from "../../services/chores/choreCommands";
 
 interface ChoreMenuProps {
   chore: Chore;
@@ -15,6 +15,7 @@ interface ChoreMenuProps {
 export function ChoreMenu({ chore, onDecline, onRemove, onClose }: ChoreMenuProps): ReactElement {
   const { navigate } = useAppNavigation();
   const reopening = useCommand(reopenChore);
+  const duplication = useCommand(createChores);
   const actions: MenuAction[] = [];
   if (chore.status === "open") {
     actions.push({
@@ -23,10 +24,19 @@ export function ChoreMenu({ chore, onDecline, onRemove, onClose }: ChoreMenuProp
       onPress: () => navigate("ChoreForm", { childIds: [chore.childId], chore }),
     });
   }
-  if (chore.status === "finished")
+  if (chore.status === "finished") {
     actions.push({ label: "Decline", icon: "close-circle", onPress: onDecline });
-  if (isChoreReopenable(chore))
+  }
+  if (isChoreReopenable(chore)) {
     actions.push({ label: "Reopen", icon: "refresh", onPress: () => reopening.run(chore.id) });
+  }
+  if (chore.status === "approved" && chore.repeat === "none") {
+    actions.push({
+      label: "Set it again",
+      icon: "refresh",
+      onPress: () => duplication.run([chore.childId], chore),
+    });
+  }
   actions.push({ label: "Remove", icon: "trash", isDestructive: true, onPress: onRemove });
   return <MenuSheet title={chore.title} actions={actions} onClose={onClose} />;
 }

@@ -3,10 +3,12 @@ import { InterestExample } from "../../components/allowance/InterestExample";
 import { AppText } from "../../components/common/AppText";
 import { Banner } from "../../components/common/Banner";
 import { Button } from "../../components/common/Button";
+import { ConfirmSheet } from "../../components/common/ConfirmSheet";
 import { AmountField } from "../../components/forms/AmountField";
 import { FormScreen } from "../../components/forms/FormScreen";
 import { TextField } from "../../components/forms/TextField";
 import { getInterestDueDateAfter } from "../../domain/interest";
+import { useDisclosure } from "../../hooks/useDisclosure";
 import { useFormatter } from "../../hooks/useFormatter";
 import type { ScreenProps } from "../../navigation/routes";
 import { getFieldError } from "../../text/errorMessages";
@@ -16,6 +18,7 @@ export function InterestFormScreen({ route }: ScreenProps<"InterestForm">): Reac
   const { child, rule } = route.params;
   const { formatDate, today } = useFormatter();
   const { form, terms, error, saveRule, removeRule } = useInterestFormScreen(child.id, rule);
+  const removal = useDisclosure();
   const nextDueDate = formatDate(getInterestDueDateAfter(today));
   return (
     <FormScreen
@@ -47,7 +50,17 @@ export function InterestFormScreen({ route }: ScreenProps<"InterestForm">): Reac
         icon="calendar"
         text={`Paid on the 1st, on last month's average balance. Only days with interest switched on count. Next: ${nextDueDate}.`}
       />
-      {rule && <Button label="Switch interest off" variant="text" tone="error" onPress={removeRule} />}
+      {rule && <Button label="Switch interest off" variant="text" tone="error" onPress={removal.openSheet} />}
+      {removal.isOpen && (
+        <ConfirmSheet
+          title="Switch interest off?"
+          message={`The interest earned so far this month won't be paid on ${nextDueDate}.`}
+          confirmLabel="Switch off"
+          isDestructive
+          onConfirm={removeRule}
+          onClose={removal.closeSheet}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -14,8 +14,8 @@ import {
   TRANSACTION_CATEGORIES,
   type TransactionCategory,
 } from "../../domain/transaction";
-import { BackHeader } from "../../navigation/BackHeader";
 import type { ScreenProps } from "../../navigation/routes";
+import { ChildScopedHeader } from "../shared/ChildScopedHeader";
 import { useLedgerScreen } from "./useLedgerScreen";
 
 const CATEGORY_OPTIONS: ChoiceOption<TransactionCategory | null>[] = [
@@ -31,7 +31,7 @@ export function LedgerScreen({ route }: ScreenProps<"Ledger">): ReactElement {
   );
   const header = (
     <Column gap="sm">
-      <BackHeader title="Ledger" trailing={exportButton} />
+      <ChildScopedHeader childId={route.params.childId} title="Ledger" trailing={exportButton} />
       <SearchField
         label="Search notes"
         value={filter.noteQuery}

@@ -17,7 +17,7 @@ import { useQuery } from "../../hooks/useQuery";
 import type { ScreenProps } from "../../navigation/routes";
 import { getChildOverview } from "../../services/children/childQueries";
 import { CHILD_WORDING } from "../../text/ageViewLabels";
-import { describeReward } from "../../text/choreLabels";
+import { describeChoreDate, describeReward } from "../../text/choreLabels";
 
 export function MyChoresScreen({ route }: ScreenProps<"MyChores">): ReactElement {
   const { childId } = route.params;
@@ -42,8 +42,9 @@ export function MyChoresScreen({ route }: ScreenProps<"MyChores">): ReactElement
   }
 
   function renderFinishedRow(chore: Chore): ReactElement {
-    const button = <RevertChoreButton chore={chore} onRevert={revertOwnChore} />;
-    return renderRow(chore, describeReward(chore, formatter), { button });
+    const button = ageView !== "young" && <RevertChoreButton chore={chore} onRevert={revertOwnChore} />;
+    const detail = `${formatter.formatMoney(chore.rewardMinor)} · ${describeChoreDate(chore, formatter)}`;
+    return renderRow(chore, detail, { button });
   }
 
   return (
@@ -61,15 +62,15 @@ export function MyChoresScreen({ route }: ScreenProps<"MyChores">): ReactElement
       {ageView === "young" ? (
         <ChoreTiles groups={groups} onFinish={finishOwnChore} onRevert={revertOwnChore} />
       ) : (
-        <>
-          <Section title="To do" isList>
-            {groups.available.map(renderAvailableRow)}
-          </Section>
-          <Section title={CHILD_WORDING[ageView].waitingLabel} isList>
-            {groups.finished.map(renderFinishedRow)}
-          </Section>
-        </>
+        <Section title="To do" isList>
+          {groups.available.map(renderAvailableRow)}
+        </Section>
       )}
+      <Section title={CHILD_WORDING[ageView].waitingLabel} isList>
+        {groups.finished
+          .filter((chore) => ageView !== "young" || chore.successorDate !== null)
+          .map(renderFinishedRow)}
+      </Section>
       <InactiveChoreSections groups={groups} renderRow={renderRow} onShowMore={showOlderChores} />
     </Screen>
   );

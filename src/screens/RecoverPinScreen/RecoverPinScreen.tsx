@@ -29,6 +29,7 @@ export function RecoverPinScreen(): ReactElement {
       <TextField
         label="Recovery code"
         placeholder="XXXX-XXXX-XXXX"
+        hint="No code? The only way back is to reinstall Oinkpot, which erases its data, and restore a backup."
         icon="key-outline"
         autoCapitalize="characters"
         autoComplete="off"

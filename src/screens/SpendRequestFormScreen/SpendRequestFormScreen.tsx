@@ -12,6 +12,7 @@ import { useFormatter } from "../../hooks/useFormatter";
 import type { ScreenProps } from "../../navigation/routes";
 import { getFieldError } from "../../text/errorMessages";
 import { describeTradeOff } from "../../text/wishLabels";
+import { ReasonChips } from "./ReasonChips";
 import { useSpendRequestFormScreen } from "./useSpendRequestFormScreen";
 
 const MAX_CHIP_LABEL_LENGTH = 24;
@@ -54,6 +55,7 @@ export function SpendRequestFormScreen({ route }: ScreenProps<"SpendRequestForm"
         error={getFieldError(error, "reason")}
         onChangeText={(reason) => setValues({ reason })}
       />
+      <ReasonChips reason={values.reason} onSelect={(reason) => setValues({ reason, wishItemId: null })} />
       {wishItems.length > 0 && (
         <ChoiceChips
           label="Is it one of your wishes?"

@@ -32,7 +32,7 @@ export function useSpendRequestFormScreen(childId: string): SpendRequestFormScre
   const { reason, wishItemId } = form.values;
   const amountMinor = form.values.amountMinor ?? 0;
   const wishItems = useQuery(getActiveWishes, childId)
-    .filter((wish) => !wish.hasPendingRequest)
+    .filter((wish) => wish.pendingRequest === null)
     .map((wish) => wish.wishItem);
   const request = useCommand(createSpendRequest, {
     onSuccess: () => form.leaveForm(StackActions.replace("Requests", { childId })),
@@ -41,12 +41,13 @@ export function useSpendRequestFormScreen(childId: string): SpendRequestFormScre
   function toggleWishItem(pressedId: string): void {
     const wishItem = wishItems.find(({ id }) => id === pressedId);
     if (!wishItem || pressedId === wishItemId) form.setValues({ wishItemId: null });
-    else
+    else {
       form.setValues({
         wishItemId: pressedId,
         reason: wishItem.title,
         amountMinor: wishItem.priceMinor ?? form.values.amountMinor,
       });
+    }
   }
 
   return {

@@ -8,8 +8,8 @@ import { IconButton } from "../../components/common/IconButton";
 import { Screen } from "../../components/common/Screen";
 import { shiftMonth } from "../../domain/localDate";
 import { useFormatter } from "../../hooks/useFormatter";
-import { BackHeader } from "../../navigation/BackHeader";
 import type { ScreenProps } from "../../navigation/routes";
+import { ChildScopedHeader } from "../shared/ChildScopedHeader";
 import { useSummaryScreen } from "./useSummaryScreen";
 
 export function SummaryScreen({ route }: ScreenProps<"Summary">): ReactElement {
@@ -17,7 +17,7 @@ export function SummaryScreen({ route }: ScreenProps<"Summary">): ReactElement {
   const { isLedgerEmpty, summary, pageSummaries, hasEarlierMonth, hasLaterMonth, selectMonth } =
     useSummaryScreen(route.params.childId);
   const { month } = summary;
-  const header = <BackHeader title="Monthly summary" />;
+  const header = <ChildScopedHeader childId={route.params.childId} title="Monthly summary" />;
   if (isLedgerEmpty) {
     return (
       <Screen header={header}>

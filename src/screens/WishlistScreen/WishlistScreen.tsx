@@ -12,12 +12,13 @@ import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useIsParent } from "../../hooks/useIsParent";
 import type { ScreenProps } from "../../navigation/routes";
 import { LIST_CONTENT_STYLE } from "../../theme/layout";
+import { ChildScopedHeader } from "../shared/ChildScopedHeader";
 import { RemoveWishSheet } from "../shared/RemoveWishSheet";
 import { useWishlistScreen, type WishlistRow } from "./useWishlistScreen";
 
 export function WishlistScreen({ route }: ScreenProps<"Wishlist">): ReactElement {
   const { childId } = route.params;
-  const { navigate, goBack } = useAppNavigation();
+  const { navigate } = useAppNavigation();
   const { child, ageView, rows, getWishAction } = useWishlistScreen(childId);
   const [removalItem, setRemovalItem] = useState<WishItem | null>(null);
   const linkAction: ButtonAction = {
@@ -45,12 +46,18 @@ export function WishlistScreen({ route }: ScreenProps<"Wishlist">): ReactElement
     );
   }
 
-  const header = (
-    <TabHeader
+  const header = useIsParent() ? (
+    <ChildScopedHeader
+      childId={childId}
       title="Wishlist"
-      leading={useIsParent() && <IconButton icon="chevron-back" accessibilityLabel="Back" onPress={goBack} />}
-      trailing={rows.length > 0 && <Button {...linkAction} size="small" />}
+      trailing={
+        rows.length > 0 && (
+          <IconButton icon="link" accessibilityLabel={linkAction.label} onPress={linkAction.onPress} />
+        )
+      }
     />
+  ) : (
+    <TabHeader title="Wishlist" trailing={rows.length > 0 && <Button {...linkAction} size="small" />} />
   );
   if (rows.length === 0) {
     return (

@@ -12,8 +12,9 @@ export function hasHousehold(context: ServiceContext): boolean {
 }
 
 export function assertNoHousehold(context: ServiceContext): void {
-  if (hasHousehold(context))
+  if (hasHousehold(context)) {
     throw new ServiceError("unauthorized", "setup is not allowed once a household exists");
+  }
 }
 
 /** `insertRecords` runs in the transaction that inserts the household. */

@@ -1,7 +1,9 @@
 import { ServiceError } from "../../domain/ServiceError";
 import { MAX_PENDING_REQUESTS, type SpendRequest } from "../../domain/spendRequest";
 import { validateText } from "../../domain/text";
+import { assertWishItemActive } from "../../domain/wishItem";
 import {
+  findPendingRequestForWishItem,
   getSpendRequest,
   insertSpendRequest,
   listPendingRequestsOfChild,
@@ -13,16 +15,13 @@ import { createId, getTimestamp, validateHouseholdAmount, type ServiceContext } 
 
 export type SpendRequestInput = Pick<SpendRequest, "childId" | "amountMinor" | "reason" | "wishItemId">;
 
-function assertWishItemRequestable(
-  context: ServiceContext,
-  wishItemId: string,
-  pending: SpendRequest[],
-): void {
-  const { childId, status } = getWishItem(context.database, wishItemId);
-  assertOwner(context.session, childId);
-  if (status !== "active")
-    throw new ServiceError("invalid_state", `wishItemId ${wishItemId} has status ${status}`);
-  if (pending.some((request) => request.wishItemId === wishItemId)) {
+function assertWishItemRequestable({ database }: ServiceContext, childId: string, wishItemId: string): void {
+  const wishItem = getWishItem(database, wishItemId);
+  if (wishItem.childId !== childId) {
+    throw new ServiceError("unauthorized", `wishItemId ${wishItemId} does not belong to childId ${childId}`);
+  }
+  assertWishItemActive(wishItem);
+  if (findPendingRequestForWishItem(database, wishItemId) !== null) {
     throw new ServiceError(
       "wish_already_requested",
       `wishItemId ${wishItemId} already has a pending request`,
@@ -30,16 +29,10 @@ function assertWishItemRequestable(
   }
 }
 
-/** Reserves no money, so the amount may exceed the balance. Returns the id of the request. */
-export function createSpendRequest(context: ServiceContext, input: SpendRequestInput): string {
+/** Returns the id of the request. The caller authorizes. */
+export function addPendingRequest(context: ServiceContext, input: SpendRequestInput): string {
   const { childId, wishItemId } = input;
-  assertOwner(context.session, childId);
-  const pending = listPendingRequestsOfChild(context.database, childId);
-  if (pending.length >= MAX_PENDING_REQUESTS) {
-    const message = `childId ${childId} has reached the limit of ${MAX_PENDING_REQUESTS} pending requests`;
-    throw new ServiceError("pending_request_limit", message);
-  }
-  if (wishItemId !== null) assertWishItemRequestable(context, wishItemId, pending);
+  if (wishItemId !== null) assertWishItemRequestable(context, childId, wishItemId);
   const id = createId(context);
   insertSpendRequest(context.database, {
     id,
@@ -53,6 +46,16 @@ export function createSpendRequest(context: ServiceContext, input: SpendRequestI
     decidedAt: null,
   });
   return id;
+}
+
+/** Reserves no money, so the amount may exceed the balance. Returns the id of the request. */
+export function createSpendRequest(context: ServiceContext, input: SpendRequestInput): string {
+  assertOwner(context.session, input.childId);
+  if (listPendingRequestsOfChild(context.database, input.childId).length >= MAX_PENDING_REQUESTS) {
+    const message = `childId ${input.childId} has reached the limit of ${MAX_PENDING_REQUESTS} pending requests`;
+    throw new ServiceError("pending_request_limit", message);
+  }
+  return addPendingRequest(context, input);
 }
 
 export function cancelSpendRequest(context: ServiceContext, requestId: string): void {

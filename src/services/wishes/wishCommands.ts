@@ -1,8 +1,7 @@
 import { findProductUrl } from "../../domain/productPage/productUrl";
-import { ServiceError } from "../../domain/ServiceError";
 import { validateText } from "../../domain/text";
-import type { WishItem } from "../../domain/wishItem";
-import { listPendingRequestsOfChild, updateSpendRequest } from "../../repositories/spendRequests";
+import { assertWishItemActive, type WishItem } from "../../domain/wishItem";
+import { findPendingRequestForWishItem, updateSpendRequest } from "../../repositories/spendRequests";
 import { getWishItem, insertWishItem, updateWishItem } from "../../repositories/wishItems";
 import { assertOwnerOrParent } from "../auth/authorization";
 import {
@@ -39,12 +38,19 @@ export function createWishItem(context: ServiceContext, childId: string, input: 
   return wishItem;
 }
 
+/** A pending request for the old price follows the new one. */
 export function editWishItem(context: ServiceContext, wishItemId: string, input: WishItemInput): void {
-  const { childId, status } = getWishItem(context.database, wishItemId);
-  assertOwnerOrParent(context.session, childId);
-  if (status !== "active")
-    throw new ServiceError("invalid_state", `wishItemId ${wishItemId} has status ${status}`);
-  updateWishItem(context.database, wishItemId, validateWishItemInput(context, input));
+  const { database } = context;
+  const wishItem = getWishItem(database, wishItemId);
+  assertOwnerOrParent(context.session, wishItem.childId);
+  assertWishItemActive(wishItem);
+  runInTransaction(context, () => {
+    updateWishItem(database, wishItemId, validateWishItemInput(context, input));
+    const request = findPendingRequestForWishItem(database, wishItemId);
+    if (request?.amountMinor === wishItem.priceMinor && input.priceMinor !== null) {
+      updateSpendRequest(database, request.id, { amountMinor: input.priceMinor });
+    }
+  });
   deleteUnreferencedImages(context);
 }
 
@@ -56,11 +62,10 @@ export function removeWishItem(context: ServiceContext, wishItemId: string): voi
   runInTransaction(context, () => {
     // A stored price, although hidden, could make a currency change keep the old fraction digits.
     updateWishItem(database, wishItemId, { status: "removed", imageUri: null, priceMinor: null });
-    const request = listPendingRequestsOfChild(database, childId).find(
-      (pending) => pending.wishItemId === wishItemId,
-    );
-    if (request)
+    const request = findPendingRequestForWishItem(database, wishItemId);
+    if (request) {
       updateSpendRequest(database, request.id, { status: "cancelled", decidedAt: getTimestamp(context) });
+    }
   });
   deleteUnreferencedImages(context);
 }

@@ -1,6 +1,7 @@
 import type { Child } from "../../domain/child";
 import { findForecast, projectBalances, type Forecast } from "../../domain/forecast";
 import { countDaysBetween } from "../../domain/localDate";
+import type { SpendRequest } from "../../domain/spendRequest";
 import type { BalancePoint } from "../../domain/transaction";
 import { isAffordable, isPriced, type PricedWishItem, type WishItem } from "../../domain/wishItem";
 import { listAllowanceRulesOfChild } from "../../repositories/allowanceRules";
@@ -14,7 +15,7 @@ export interface ActiveWish {
   wishItem: WishItem;
   /** Null when the item is unpriced or affordable, or no active allowance rule reaches its price. */
   forecast: Forecast | null;
-  hasPendingRequest: boolean;
+  pendingRequest: SpendRequest | null;
 }
 
 export interface SavingsProjection {
@@ -62,7 +63,7 @@ export function getActiveWishes(context: ServiceContext, childId: string): Activ
     return {
       wishItem,
       forecast: needsSaving ? findForecast(projection, wishItem.priceMinor) : null,
-      hasPendingRequest: pendingRequests.some((request) => request.wishItemId === wishItem.id),
+      pendingRequest: pendingRequests.find((request) => request.wishItemId === wishItem.id) ?? null,
     };
   });
 }

@@ -59,6 +59,7 @@ import { cancelSpendRequest, createSpendRequest } from "../../../src/services/re
 import {
   approveRequestWithPin,
   approveSpendRequest,
+  buyWishItem,
   declineRequestWithPin,
   declineSpendRequest,
 } from "../../../src/services/requests/requestDecisions";
@@ -123,6 +124,7 @@ beforeEach(async () => {
 const PARENT_OPERATIONS: Operations = {
   approveChores: (context) => approveChores(context, [choreId]),
   approveSpendRequest: (context) => approveSpendRequest(context, requestId),
+  buyWishItem: (context) => buyWishItem(context, wishItemId),
   changeCurrency: (context) => changeCurrency(context, PARENT_PIN, "GBP"),
   changeParentPin: (context) => changeParentPin(context, PARENT_PIN, "1111"),
   clearChildPin: (context) => clearChildPin(context, childId),

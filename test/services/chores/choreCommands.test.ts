@@ -71,8 +71,9 @@ it.each([
   [2, ["Third", "Second"], true],
   [3, ["Third", "Second", "First"], false],
 ])("lists the newest %i approved chores", (limit, expectedTitles, hasMoreDecided) => {
-  for (const title of ["First", "Second", "Third"])
+  for (const title of ["First", "Second", "Third"]) {
     markChoreDone(context, insertChore(context, { childId, title }));
+  }
 
   const groups = getChoreGroups(context, null, limit);
 

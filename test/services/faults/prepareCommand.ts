@@ -1,5 +1,6 @@
 import { readFamilyRecords } from "../../../src/repositories/familyRecords";
 import { saveReminderPreferences } from "../../../src/services/reminders";
+import { declineSpendRequest } from "../../../src/services/requests/requestDecisions";
 import { exportBackupText } from "../../support/backups";
 import { createTestContext } from "../../support/contexts";
 import { createSampleHousehold } from "../../support/createSampleHousehold";
@@ -23,6 +24,8 @@ export async function prepareCommand(commandName: CommandName) {
   await saveReminderPreferences(context, { enabledKinds: ["allowance"], time: { hours: 17, minutes: 0 } });
   const external = { recoveryCode, backupText: await exportBackupText(context) };
   const args = resolveCommandArguments(readFamilyRecords(context.database), VALID_INPUT, external);
+  // The sample's only active wish item has a pending request, which would block the purchase.
+  if (commandName === "buyWishItem") declineSpendRequest(context, args.request.id, "");
   const commandContext = commandName in SETUP_COMMANDS ? createTestContext() : context;
   commandContext.adapters.clock.setDate(
     commandName === "deleteFutureTransactions" ? "2026-12-25" : "2027-02-01",

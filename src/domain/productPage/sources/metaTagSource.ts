@@ -24,8 +24,9 @@ export function createMetaTagSource(): ProductSource<MetaTagFields> {
       if (element.tagName !== "meta") return;
       for (const attributeName of ["property", "name"]) {
         const key = element.getAttribute(attributeName).toLowerCase();
-        if (RELEVANT_KEY.test(key) && !getContent(key))
+        if (RELEVANT_KEY.test(key) && !getContent(key)) {
           contentByKey.set(key, element.getAttribute("content"));
+        }
       }
     },
     getResult: () => ({

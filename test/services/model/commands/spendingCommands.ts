@@ -2,6 +2,7 @@ import { cancelSpendRequest, createSpendRequest } from "../../../../src/services
 import {
   approveRequestWithPin,
   approveSpendRequest,
+  buyWishItem,
   declineRequestWithPin,
   declineSpendRequest,
 } from "../../../../src/services/requests/requestDecisions";
@@ -40,6 +41,7 @@ export const SPENDING_COMMANDS = {
   cancelSpendRequest: (context, { request }) =>
     cancelSpendRequest(createChildContext(context, request.childId), request.id),
   approveSpendRequest: (context, { request }) => approveSpendRequest(context, request.id),
+  buyWishItem: (context, { wishItem }) => buyWishItem(context, wishItem.id),
   declineSpendRequest: (context, { request, text }) => declineSpendRequest(context, request.id, text),
   approveRequestWithPin: (context, { request, amountMinor }) =>
     approveRequestWithPin(createChildContext(context, request.childId), PARENT_PIN, request.id, amountMinor),

@@ -1,0 +1,22 @@
+import type { ReactElement, ReactNode } from "react";
+import { useIsParent } from "../../hooks/useIsParent";
+import { useQuery } from "../../hooks/useQuery";
+import { BackHeader } from "../../navigation/BackHeader";
+import { getChildOverview } from "../../services/children/childQueries";
+
+interface ChildScopedHeaderProps {
+  childId: string;
+  title: string;
+  trailing?: ReactNode;
+}
+
+/** Tells a parent whose records the screen shows. */
+export function ChildScopedHeader({ childId, title, trailing }: ChildScopedHeaderProps): ReactElement {
+  const { child } = useQuery(getChildOverview, childId);
+  return (
+    <BackHeader
+      title={useIsParent() ? `${child.name}'s ${title.toLowerCase()}` : title}
+      trailing={trailing}
+    />
+  );
+}
