@@ -7,6 +7,7 @@ import { advanceTimers, backgroundApp, relaunchApp, renderApp, renderAppAsChild 
 import { runCatchUpOn } from "../support/runCatchUpOn";
 import { setDatabaseReadOnly } from "../support/setDatabaseReadOnly";
 import {
+  dismissBadges,
   fillField,
   getControl,
   logInAsParent,
@@ -156,6 +157,7 @@ it("announces a young child's allowance as payday", async () => {
   family.context.adapters.clock.setDate("2027-01-11");
 
   await renderAppAsChild(family.context, family.childId);
+  await dismissBadges();
 
   expect(screen.getByText("Payday!")).toBeOnTheScreen();
 });
