@@ -33,7 +33,10 @@ export function SavingsChart({ points, projection, childColor }: SavingsChartPro
   const { hasLargeText } = useCompactLayout();
   const [width, setWidth] = useState(0);
   const [touchX, setTouchX] = useState<number | null>(null);
-  const geometry = computeChartGeometry(points, projection?.points ?? [], width);
+  const geometry = useMemo(
+    () => computeChartGeometry(points, projection?.points ?? [], width),
+    [points, projection, width],
+  );
   const selectedPoint =
     touchX === null ? null : findNearestPoint([...geometry.history, ...geometry.projection], touchX);
   const readout = selectedPoint && describePoint(selectedPoint, formatter);

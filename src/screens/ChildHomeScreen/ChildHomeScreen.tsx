@@ -3,6 +3,7 @@ import { AccountCard } from "../../components/children/AccountCard";
 import { CoinPileCard } from "../../components/children/CoinPileCard";
 import { PaymentCoinsCard } from "../../components/children/PaymentCoinsCard";
 import { PotCard } from "../../components/children/PotCard";
+import { AfterFirstPaint } from "../../components/common/AfterFirstPaint";
 import { Entrance } from "../../components/common/Entrance";
 import { Column } from "../../components/common/Flex";
 import { Screen } from "../../components/common/Screen";
@@ -31,9 +32,14 @@ const SECTIONS_BY_AGE_VIEW: Record<AgeView, ComponentType<ChildOverview>[]> = {
   teen: [AccountCard, HistorySection, MonthSection, GoalSection, ShortcutsSection, RecentSection],
 };
 
+const VISIBLE_SECTION_COUNT = 3;
+
 export function ChildHomeScreen({ route }: ScreenProps<"ChildHome">): ReactElement {
   const overview = useQuery(getChildOverview, route.params.childId);
   const paymentSummary = usePaymentSummary();
+  const sections = SECTIONS_BY_AGE_VIEW[overview.ageView].map((HomeSection, index) => (
+    <HomeSection key={index} {...overview} />
+  ));
   return (
     <Screen header={<ChildHomeHeader {...overview} />}>
       {overview.ageView === "young" ? (
@@ -43,9 +49,8 @@ export function ChildHomeScreen({ route }: ScreenProps<"ChildHome">): ReactEleme
       )}
       <Entrance>
         <Column>
-          {SECTIONS_BY_AGE_VIEW[overview.ageView].map((HomeSection, index) => (
-            <HomeSection key={index} {...overview} />
-          ))}
+          {sections.slice(0, VISIBLE_SECTION_COUNT)}
+          <AfterFirstPaint>{sections.slice(VISIBLE_SECTION_COUNT)}</AfterFirstPaint>
         </Column>
       </Entrance>
     </Screen>

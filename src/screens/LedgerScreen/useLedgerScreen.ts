@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { EMPTY_LEDGER_FILTER, type LedgerFilter } from "../../domain/transaction";
 import { useCommand } from "../../hooks/useCommand";
 import { useEntrySelection, type EntrySelection } from "../../hooks/useEntrySelection";
@@ -19,11 +19,13 @@ interface LedgerScreenState {
 
 export function useLedgerScreen(childId: string): LedgerScreenState {
   const [filter, setFilter] = useState(EMPTY_LEDGER_FILTER);
+  // The search field paints each keystroke before the list follows.
+  const listFilter = useDeferredValue(filter);
   const statement = useCommand(shareStatement, { isSlow: true });
   return {
     filter,
-    isFiltered: filter.noteQuery.trim() !== "" || filter.category !== null,
-    ledger: usePagedLedger(childId, filter),
+    isFiltered: listFilter.noteQuery.trim() !== "" || listFilter.category !== null,
+    ledger: usePagedLedger(childId, listFilter),
     selection: useEntrySelection(),
     isExporting: statement.isRunning,
     changeFilter: (changes) => setFilter({ ...filter, ...changes }),
