@@ -1,3 +1,4 @@
+import { buildAppQuery } from "../../dev/previewUrl";
 import { DEMO_PIN } from "../../dev/scenarios/demoPin";
 import {
   dismissBadges,
@@ -28,6 +29,13 @@ for (const [ageView, name] of Object.entries({ young: "Leo", standard: "Mia", te
     await captureState(page, `child-${ageView}-badges`);
   });
 }
+
+test("a young child's allowance", async ({ page }) => {
+  await page.goto(buildAppQuery({ date: "2027-01-09" }));
+  await pressButton(page, "Leo");
+  await dismissBadges(page);
+  await captureState(page, "child-young-allowance");
+});
 
 test("sheets", async ({ page }) => {
   await pressButton(page, "Mia");

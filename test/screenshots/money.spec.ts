@@ -33,6 +33,9 @@ test("home and transactions @main", async ({ page }) => {
 test("child detail and ledger @main", async ({ page }) => {
   await pressButton(page, /^Mia/);
   await captureScrolled(page, "money-child-detail");
+  await pressButton(page, /^Art set/);
+  await captureState(page, "money-child-wishlist");
+  await pressButton(page, "Back");
   await pressButton(page, "Summary");
   await pressButton(page, "Earlier month");
   await captureState(page, "money-summary");
