@@ -1,6 +1,7 @@
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
+import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ErrorBoundary } from "./components/common/ErrorBoundary";
@@ -10,10 +11,13 @@ import { useSplashScreen } from "./hooks/useSplashScreen";
 import { useStartup } from "./hooks/useStartup";
 import { AppShell } from "./navigation/AppShell";
 import { ErrorScreen } from "./screens/ErrorScreen/ErrorScreen";
+import { DARK_THEME, LIGHT_THEME } from "./theme/colors";
 import { FONT_ASSETS } from "./theme/fontAssets";
+import { ThemeContext } from "./theme/useTheme";
 
 export function App({ adapters }: { adapters: AppAdapters }): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const theme = useColorScheme() === "dark" ? DARK_THEME : LIGHT_THEME;
   const { state, restart } = useStartup(adapters);
   const isReady = state.status !== "loading" && (areFontsLoaded || fontError !== null);
   useSplashScreen(isReady);
@@ -26,15 +30,17 @@ export function App({ adapters }: { adapters: AppAdapters }): ReactElement {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <AdaptersContext value={adapters}>
-          <StatusBar style="auto" />
-          {isReady && state.status === "failed" && renderError(state.error)}
-          {isReady && state.status === "ready" && (
-            <ErrorBoundary renderFallback={renderError}>
-              <AppStoreContext value={state.store}>
-                <AppShell />
-              </AppStoreContext>
-            </ErrorBoundary>
-          )}
+          <ThemeContext value={theme}>
+            <StatusBar style="auto" />
+            {isReady && state.status === "failed" && renderError(state.error)}
+            {isReady && state.status === "ready" && (
+              <ErrorBoundary renderFallback={renderError}>
+                <AppStoreContext value={state.store}>
+                  <AppShell />
+                </AppStoreContext>
+              </ErrorBoundary>
+            )}
+          </ThemeContext>
         </AdaptersContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,6 +1,8 @@
-import { useColorScheme } from "react-native";
-import { DARK_THEME, LIGHT_THEME, type Theme } from "./colors";
+import { createContext, useContext } from "react";
+import { LIGHT_THEME, type Theme } from "./colors";
+
+export const ThemeContext = createContext<Theme>(LIGHT_THEME);
 
 export function useTheme(): Theme {
-  return useColorScheme() === "dark" ? DARK_THEME : LIGHT_THEME;
+  return useContext(ThemeContext);
 }

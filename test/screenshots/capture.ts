@@ -9,8 +9,6 @@ const RENDER_DELAY_MS = 150;
 async function saveScreenshots(page: Page, name: string, inspectScheme?: () => Promise<void>) {
   for (const colorScheme of ["dark", "light"] as const) {
     await page.emulateMedia({ colorScheme });
-    // The page learns of the new scheme on its next frame, which a screenshot forces.
-    await page.screenshot({ clip: { x: 0, y: 0, width: 1, height: 1 } });
     await page.waitForTimeout(RENDER_DELAY_MS);
     const path = `screenshots/${test.info().project.name}-${colorScheme}/${name}.png`;
     await page.screenshot({ path, animations: "disabled" });
