@@ -36,10 +36,6 @@ export function getCoinMinor(fractionDigits: number): number {
   return fractionDigits === 0 ? 100 : toMinorUnits(1, fractionDigits);
 }
 
-export function countCoins(amountMinor: number, fractionDigits: number): number {
-  return Math.ceil(amountMinor / getCoinMinor(fractionDigits));
-}
-
 /**
  * Converts an ungrouped decimal with either separator to minor units, without a float.
  * Returns null when `text` is not such a number or would need rounding.

@@ -2,7 +2,7 @@ import pluralize from "pluralize";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { countDaysBetween } from "../../domain/localDate";
-import { countCoins } from "../../domain/money";
+import { getCoinMinor } from "../../domain/money";
 import { useCompactLayout } from "../../hooks/useCompactLayout";
 import { useFormatter } from "../../hooks/useFormatter";
 import type { ChildOverview } from "../../services/children/childQueries";
@@ -19,7 +19,7 @@ import { InteractivePiggy } from "./InteractivePiggy";
 export function CoinPileCard({ child, nextPayment }: ChildOverview): ReactElement {
   const { currency, formatMoney, today } = useFormatter();
   const size = useCompactLayout().isNarrow ? 116 : 148;
-  const coinCount = countCoins(child.balanceMinor, currency.fractionDigits);
+  const coinCount = Math.ceil(child.balanceMinor / getCoinMinor(currency.fractionDigits));
   const daysUntilDueDate = nextPayment && countDaysBetween(today, nextPayment.dueDate);
   return (
     <GradientCard childColor={child.color} style={styles.card}>

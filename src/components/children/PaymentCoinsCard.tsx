@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
-import { countCoins } from "../../domain/money";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useFormatter } from "../../hooks/useFormatter";
 import type { PaymentSummaryState } from "../../hooks/usePaymentSummary";
 import { describePaymentSummary } from "../../text/paymentLabels";
-import { CoinPile } from "../artwork/CoinPile";
+import { Coin } from "../artwork/Coin";
 import { AmountText } from "../common/AmountText";
 import { AppText } from "../common/AppText";
 import { Card } from "../common/Card";
@@ -19,7 +18,7 @@ export function PaymentCoinsCard({ summary, dismissSummary }: PaymentSummaryStat
   return (
     <Card tone="gold" isList>
       <Row>
-        <CoinPile coinCount={countCoins(summary.amountMinor, formatter.currency.fractionDigits)} size={72} />
+        <Coin size={56} />
         <Column gap="none" isFilling>
           <AppText variant="heading" color="gold">
             Payday!
