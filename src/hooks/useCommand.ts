@@ -10,26 +10,28 @@ import { useToast } from "./useToast";
 /** Lets the progress indicator paint before a slow command blocks the JavaScript thread. */
 const PROGRESS_PAINT_DELAY_MS = 50;
 
-interface CommandOptions<Result> {
+export interface CommandOptions<Result> {
   onSuccess?(result: Result): void;
-  onError?(error: UserError): void;
+  onError?(): void;
   /** Bulk work: `isRunning` is true meanwhile, so that the screen can show progress. */
   isSlow?: boolean;
-  /** Turns the double-tap guard off, for a command that only stores its arguments. */
+  /** Disables the double-tap guard, for an idempotent command. */
   isRepeatable?: boolean;
+  /** The caller renders the errors that belong to a field. Every other error appears as a toast. */
+  showsFieldErrors?: boolean;
 }
 
 export interface Command<Args extends unknown[]> {
   run(...args: Args): Promise<void>;
   isRunning: boolean;
-  /** The error of the last run. One that belongs to no field also appears as a toast. */
+  /** The error of the last run. */
   error: UserError | null;
   clearError(): void;
 }
 
 export function useCommand<Args extends unknown[], Result>(
   command: (context: ServiceContext, ...args: Args) => Result | Promise<Result>,
-  { onSuccess, onError, isSlow = false, isRepeatable = false }: CommandOptions<Result> = {},
+  { onSuccess, onError, isSlow = false, isRepeatable, showsFieldErrors }: CommandOptions<Result> = {},
 ): Command<Args> {
   const store = useRequiredContext(AppStoreContext);
   const { haptics } = useAdapters();
@@ -41,8 +43,8 @@ export function useCommand<Args extends unknown[], Result>(
   function reportError(userError: UserError): void {
     setError(userError);
     haptics.playPattern("error");
-    if (!userError.field) showToast(userError.message, "error");
-    onError?.(userError);
+    if (!userError.field || !showsFieldErrors) showToast(userError.message, "error");
+    onError?.();
   }
 
   async function run(...args: Args): Promise<void> {

@@ -24,6 +24,7 @@ export function useDecline(
 ): DeclineState {
   const [target, setTarget] = useState<DeclineTarget | null>(null);
   const command = useCommand(decline, {
+    showsFieldErrors: true,
     onSuccess: () => {
       setTarget(null);
       onDeclined?.();

@@ -18,7 +18,7 @@ export interface EntrySelection {
 export function useEntrySelection(): EntrySelection {
   const isParent = useIsParent();
   const [selectedEntry, setSelectedEntry] = useState<LedgerEntry | null>(null);
-  const reversal = useMoneyCommand(reverseTransaction, () => setSelectedEntry(null));
+  const reversal = useMoneyCommand(reverseTransaction, { onSuccess: () => setSelectedEntry(null) });
 
   function clearSelection(): void {
     reversal.clearError();

@@ -1,8 +1,10 @@
 import { screen } from "@testing-library/react-native";
+import { changeCurrency } from "../../src/services/household/currency";
 import { countInboxItems } from "../../src/services/requests/requestQueries";
 import { getActiveWishes } from "../../src/services/wishes/wishQueries";
+import { createParentContext, PARENT_PIN } from "../support/contexts";
 import { createFamily } from "../support/createFamily";
-import { insertAllowanceRule, insertSpendRequest, insertWishItem } from "../support/factories";
+import { insertAllowanceRule, insertChild, insertSpendRequest, insertWishItem } from "../support/factories";
 import { renderApp, renderAppAsChild } from "../support/renderApp";
 import { setDatabaseReadOnly } from "../support/setDatabaseReadOnly";
 import {
@@ -205,15 +207,27 @@ describe("the wishlist", () => {
 
     expect(getWishItems()).toMatchObject([{ title: "Scooter", priceMinor: 6000, icon: "bike" }]);
   });
-});
 
-it("lets a parent buy an affordable wish for the child", async () => {
-  insertWishItem(context, { childId, title: "Toy Robot", priceMinor: 600 });
-  await renderApp(context);
-  await pressButton("Mia");
-  await pressButton("Toy Robot");
+  it("lets a parent buy an affordable wish for the child", async () => {
+    insertWishItem(context, { childId, title: "Toy Robot", priceMinor: 600 });
+    await renderApp(context);
+    await pressButton("Mia");
+    await pressButton("Toy Robot");
 
-  await pressButton("Buy for €6.00");
+    await pressButton("Buy for €6.00");
 
-  expect(screen.getByText("Mia now has €36.50")).toBeOnTheScreen();
+    expect(screen.getByText("Mia now has €36.50")).toBeOnTheScreen();
+  });
+
+  it("reports a price that a currency change has rescaled above the amount limit", async () => {
+    context = await createParentContext("VND");
+    childId = insertChild(context, { balanceMinor: 200_000 });
+    insertWishItem(context, { childId, priceMinor: 200_000 });
+    await changeCurrency(context, PARENT_PIN, "IDR");
+    await openWishlist();
+
+    await pressButton("Ask to buy");
+
+    expect(screen.getByRole("status")).toHaveTextContent(/That amount is too large/);
+  });
 });

@@ -72,9 +72,7 @@ export function useAllowanceFormScreen(
   const terms = toTerms(form.values);
   const save = useCommand(
     (context) => (rule ? editAllowanceRule(context, rule.id, terms) : createAllowanceRule(context, terms)),
-    {
-      onSuccess: form.closeForm,
-    },
+    { showsFieldErrors: true, onSuccess: form.closeForm },
   );
   return {
     form,

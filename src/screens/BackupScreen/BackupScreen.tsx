@@ -8,7 +8,11 @@ import { VerifyPinStep } from "../shared/VerifyPinStep";
 
 export function BackupScreen(): ReactElement {
   const navigation = useNavigation();
-  const backup = useCommand(shareBackup, { isSlow: true, onSuccess: () => navigation.goBack() });
+  const backup = useCommand(shareBackup, {
+    showsFieldErrors: true,
+    isSlow: true,
+    onSuccess: () => navigation.goBack(),
+  });
   return (
     <VerifyPinStep
       message="Then choose where to keep the backup. Anyone who has the file can read it."

@@ -16,6 +16,7 @@ interface DeleteChildSheetProps {
 export function DeleteChildSheet({ child, guard, onClose }: DeleteChildSheetProps): ReactElement {
   const [typedName, setTypedName] = useState("");
   const removal = useCommand(removeChild, {
+    showsFieldErrors: true,
     isSlow: true,
     onSuccess: () => guard.leaveForm(StackActions.popToTop()),
   });

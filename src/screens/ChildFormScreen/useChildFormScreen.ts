@@ -63,7 +63,7 @@ export function useChildFormScreen(child: Child | undefined): ChildFormScreenSta
   const save = useCommand(
     (context) =>
       child ? editChild(context, child.id, input) : createChild(context, input, startingBalanceMinor ?? 0),
-    { onSuccess: form.closeForm },
+    { showsFieldErrors: true, onSuccess: form.closeForm },
   );
 
   return {

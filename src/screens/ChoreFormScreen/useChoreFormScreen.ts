@@ -42,9 +42,7 @@ export function useChoreFormScreen(
   const input = { ...details, rewardMinor: rewardMinor ?? 0 };
   const save = useCommand(
     (context) => (chore ? editChore(context, chore.id, input) : createChores(context, childIds, input)),
-    {
-      onSuccess: form.closeForm,
-    },
+    { showsFieldErrors: true, onSuccess: form.closeForm },
   );
 
   function applyTemplate(title: string): void {

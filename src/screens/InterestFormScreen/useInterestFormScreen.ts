@@ -34,7 +34,7 @@ export function useInterestFormScreen(childId: string, rule: InterestRule | null
   });
   const rateBasisPoints = parseAmount(form.values.rateText.replace("%", ""), PERCENT_FRACTION_DIGITS) ?? 0;
   const terms = { rateBasisPoints, capMinor: form.values.capMinor };
-  const save = useCommand(saveInterestRule, { onSuccess: form.closeForm });
+  const save = useCommand(saveInterestRule, { showsFieldErrors: true, onSuccess: form.closeForm });
   const removal = useCommand(removeInterestRule, { onSuccess: form.closeForm });
   return {
     form,

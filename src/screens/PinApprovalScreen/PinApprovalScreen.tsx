@@ -31,7 +31,7 @@ function DecisionStep({
 }): ReactElement {
   const { goBack } = useNavigation();
   const { isShort } = useCompactLayout();
-  const approval = useMoneyCommand(approveRequestWithPin, goBack);
+  const approval = useMoneyCommand(approveRequestWithPin, { showsFieldErrors: true, onSuccess: goBack });
   const decline = useDecline(
     (context, requestId, reason) => declineRequestWithPin(context, pin, requestId, reason),
     goBack,

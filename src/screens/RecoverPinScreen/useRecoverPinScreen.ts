@@ -26,6 +26,7 @@ export function useRecoverPinScreen(): RecoverPinScreenState {
   const { lockoutMessage, refreshLockout } = useLockout(PARENT_PROFILE_ID);
   const acceptCredentials = useAppStore((state) => state.acceptCredentials);
   const verification = useCommand(verifyRecoveryCode, {
+    showsFieldErrors: true,
     onSuccess: () => setIsCodeVerified(true),
     onError: refreshLockout,
   });

@@ -35,6 +35,7 @@ export function useSpendRequestFormScreen(childId: string): SpendRequestFormScre
     .filter((wish) => wish.pendingRequest === null)
     .map((wish) => wish.wishItem);
   const request = useCommand(createSpendRequest, {
+    showsFieldErrors: true,
     onSuccess: () => form.leaveForm(StackActions.replace("Requests", { childId })),
   });
 

@@ -29,7 +29,10 @@ export function useTransactionFormScreen(childId: string, kind: TransactionKind)
   const [category, setCategory] = useState<ManualCategory>(kind === "deposit" ? "gift" : "spending");
   const [note, setNote] = useState("");
   const guard = useDiscardGuard(note !== "");
-  const save = useMoneyCommand(kind === "deposit" ? recordDeposit : recordDeduction, guard.closeForm);
+  const save = useMoneyCommand(kind === "deposit" ? recordDeposit : recordDeduction, {
+    showsFieldErrors: true,
+    onSuccess: guard.closeForm,
+  });
   return {
     child,
     amount,

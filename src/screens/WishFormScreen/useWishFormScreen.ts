@@ -28,7 +28,7 @@ export function useWishFormScreen({
       wishItem
         ? editWishItem(context, wishItem.id, form.values)
         : createWishItem(context, childId, form.values),
-    { onSuccess: form.closeForm },
+    { showsFieldErrors: true, onSuccess: form.closeForm },
   );
   return { form, error: useCurrentError(save.error, form.values), saveWish: save.run };
 }

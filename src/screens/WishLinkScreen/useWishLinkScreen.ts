@@ -49,6 +49,7 @@ export function useWishLinkScreen(childId: string): WishLinkScreenState {
   }
 
   const resolution = useCommand(resolveLink, {
+    showsFieldErrors: true,
     onSuccess: (params) => params && navigation.replace("WishForm", params),
   });
   const paste = useCommand(({ adapters }) => adapters.clipboard.getText(), {

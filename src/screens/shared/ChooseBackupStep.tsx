@@ -21,6 +21,7 @@ interface ChooseBackupStepProps {
 export function ChooseBackupStep({ isReplacing, onConfirm }: ChooseBackupStepProps): ReactElement {
   const [backup, setBackup] = useState<Backup | null>(null);
   const readFile = useCommand((_context, file: PickedFile) => readBackupFile(file), {
+    showsFieldErrors: true,
     isSlow: true,
     onSuccess: setBackup,
     onError: () => setBackup(null),

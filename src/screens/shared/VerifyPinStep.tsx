@@ -32,7 +32,7 @@ export function VerifyPinStep({
       await verifyPin(context, profileId, enteredPin);
       return enteredPin;
     },
-    { onSuccess: onVerified, onError: refreshLockout },
+    { showsFieldErrors: true, onSuccess: onVerified, onError: refreshLockout },
   );
 
   async function changePin(enteredPin: string): Promise<void> {
