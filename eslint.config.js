@@ -58,7 +58,7 @@ const RAW_TEXT_SYNTAX = [
   "JSXText[value=/\\S/]",
   "JSXExpressionContainer > :matches(Literal, TemplateLiteral)",
 ].map((childSelector) => ({
-  selector: `JSXElement:not([openingElement.name.name=/(Text|Label)$/]) > ${childSelector}`,
+  selector: `JSXElement:not([openingElement.name.name=/Text$/]) > ${childSelector}`,
   message: "React Native rejects a string outside a text component, although the browser preview shows it.",
 }));
 
@@ -97,6 +97,7 @@ module.exports = defineConfig([
       // axios, papaparse and pluralize document their functions as members of the default export.
       "import/no-named-as-default-member": "off",
       curly: ["error", "multi-line"],
+      "no-nested-ternary": "error",
       "import/no-restricted-paths": ["error", { zones: IMPORT_ZONES }],
     },
   },

@@ -29,7 +29,7 @@ export interface InterestRule extends InterestTerms {
   lastPaidDate: LocalDate | null;
 }
 
-export interface InterestPeriod {
+interface InterestPeriod {
   /** The dates of the month on which interest was switched on. */
   accrualDates: LocalDate[];
   monthDayCount: number;

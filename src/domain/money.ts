@@ -2,7 +2,7 @@ import { ServiceError } from "./ServiceError";
 
 const DECIMAL_PATTERN = /^(\d*)(?:[.,](\d*))?$/;
 
-export interface AmountLimits {
+interface AmountLimits {
   minMinor: number;
   maxMinor: number;
 }

@@ -25,7 +25,7 @@ export const DEFAULT_REMINDER_SETTINGS: ReminderSettings = {
   isPermissionDenied: false,
 };
 
-export interface ReminderSources {
+interface ReminderSources {
   children: ChildIdentity[];
   allowancePlans: AllowancePlan[];
   openChores: Chore[];

@@ -8,7 +8,7 @@ import { useRequiredContext } from "./useRequiredContext";
 
 const COUNTDOWN_INTERVAL_MS = 1000;
 
-export interface LockoutCountdown {
+interface LockoutCountdown {
   /** Null while entry is allowed. */
   lockoutMessage: string | null;
   refreshLockout(): void;

@@ -5,7 +5,7 @@ import { useCommand } from "./useCommand";
 import { useGrowingLimit } from "./useGrowingLimit";
 import { useQuery } from "./useQuery";
 
-export interface OwnChores {
+interface OwnChores {
   groups: ChoreGroups;
   finishOwnChore(choreId: string): void;
   revertOwnChore(choreId: string): void;

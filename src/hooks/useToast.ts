@@ -2,10 +2,10 @@ import { createContext } from "react";
 import type { Tone } from "../theme/colors";
 import { useRequiredContext } from "./useRequiredContext";
 
-export type ToastTone = Extract<Tone, "mint" | "error" | "violet">;
+export type ToastTone = Extract<Tone, "mint" | "error">;
 
 export interface ToastControls {
-  /** Replaces the current toast. `tone` is mint (success) by default; violet is for information. */
+  /** Replaces the current toast. `tone` is mint (success) by default. */
   showToast(message: string, tone?: ToastTone): void;
 }
 

@@ -1,7 +1,7 @@
 import type { SecureStorage } from "../adapters/SecureStorage";
 import type { Session } from "../domain/session";
 
-export interface StoredPin {
+interface StoredPin {
   /** 1 is SHA-256 of the salt followed by the PIN. */
   hashVersion: 1;
   hash: string;
@@ -10,7 +10,7 @@ export interface StoredPin {
   length: number;
 }
 
-export interface StoredSession {
+interface StoredSession {
   id: string;
   session: Session;
   /** Set while the app is in the background. */

@@ -6,7 +6,7 @@ export const AGE_VIEW_LABELS: Record<AgeView, { name: string; description: strin
   teen: { name: "13 and over", description: "A card, a chart and a monthly summary." },
 };
 
-export interface ChildWording {
+interface ChildWording {
   formatGreeting(name: string): string;
   historyTitle: string;
   recentTitle: string;

@@ -1,17 +1,12 @@
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import type { ReactElement } from "react";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, BackHandler, Platform } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import deductionSmash from "../../assets/animations/deduction-smash.json";
 import depositSmash from "../../assets/animations/deposit-smash.json";
 import { BadgeOverlay } from "../../src/components/celebration/BadgeOverlay";
 import { SmashOverlay } from "../../src/components/celebration/SmashOverlay";
-import { AdaptersContext } from "../../src/hooks/useAdapters";
-import { FormatterContext } from "../../src/hooks/useFormatter";
-import { createFormatter } from "../../src/text/createFormatter";
-import { getCurrency } from "../../src/domain/currency";
-import { createFakeAdapters } from "../fakes/createFakeAdapters";
 import { fakeNativeViews } from "../fakes/fakeNativeViews";
+import { renderWithProviders } from "./renderWithProviders";
 
 jest.mock("react-native-reanimated", () => ({
   __esModule: true,
@@ -21,26 +16,14 @@ jest.mock("react-native-reanimated", () => ({
 
 const onDismiss = jest.fn();
 
-function renderOverlay(overlay: ReactElement) {
-  const adapters = { ...createFakeAdapters(), ...fakeNativeViews };
-  render(
-    <AdaptersContext value={adapters}>
-      <FormatterContext value={createFormatter("en-GB", getCurrency("EUR"), "2027-01-08")}>
-        {overlay}
-      </FormatterContext>
-    </AdaptersContext>,
-  );
-  return adapters;
-}
-
 function renderSmashOverlay(amountMinor = 1000) {
-  return renderOverlay(
+  return renderWithProviders(
     <SmashOverlay amountMinor={amountMinor} caption="Mia now has €42.50" onDismiss={onDismiss} />,
   );
 }
 
 function renderBadgeOverlay() {
-  return renderOverlay(
+  return renderWithProviders(
     <BadgeOverlay badgeKey="helper" name="Helper" description="You did 5 chores." onDismiss={onDismiss} />,
   );
 }

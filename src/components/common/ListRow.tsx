@@ -5,7 +5,7 @@ import { MIN_TOUCH_SIZE, SPACING } from "../../theme/layout";
 import type { TextVariant } from "../../theme/typography";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
-import { Surface, type SurfaceProps } from "./Surface";
+import { Surface } from "./Surface";
 
 // Below these widths, at a font scale of 1, `actions` and `trailing` wrap onto a line of their own.
 const MIN_CONTENT_WIDTH = 140;
@@ -20,7 +20,7 @@ function getMinTextWidth(title: string): number {
   );
 }
 
-interface ListRowProps extends Pick<SurfaceProps, "onPress" | "accessibilityLabel"> {
+interface ListRowProps {
   title: string;
   titleColor?: ForegroundColor;
   titleVariant?: TextVariant;
@@ -32,6 +32,7 @@ interface ListRowProps extends Pick<SurfaceProps, "onPress" | "accessibilityLabe
   hasChevron?: boolean;
   /** Buttons, rendered outside the pressable area. */
   actions?: ReactNode;
+  onPress?(): void;
 }
 
 export function ListRow({
@@ -44,12 +45,12 @@ export function ListRow({
   trailing,
   hasChevron,
   actions,
-  ...surfaceProps
+  onPress,
 }: ListRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      <Surface style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]} {...surfaceProps}>
+      <Surface style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]} onPress={onPress}>
         {leading}
         <View style={styles.body}>
           <View style={[styles.text, { flexBasis: getMinTextWidth(title) * fontScale }]}>

@@ -11,8 +11,7 @@ const BACK_BUTTONS = {
 
 interface StackHeaderProps {
   title?: string;
-  /** The leading button is omitted when this is absent. */
-  onBack?(): void;
+  onBack(): void;
   backVariant?: keyof typeof BACK_BUTTONS;
   trailing?: ReactNode;
 }
@@ -26,7 +25,7 @@ export function StackHeader({
   return (
     <View style={styles.header}>
       <View style={styles.side}>
-        {onBack && <IconButton {...BACK_BUTTONS[backVariant]} onPress={onBack} />}
+        <IconButton {...BACK_BUTTONS[backVariant]} onPress={onBack} />
       </View>
       {title ? (
         <AppText role="heading" variant="heading" align="center" numberOfLines={2} style={styles.title}>

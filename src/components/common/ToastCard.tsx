@@ -17,7 +17,6 @@ export interface Toast {
 const ICON_BY_TONE: Record<ToastTone, IconName> = {
   mint: "checkmark-circle",
   error: "alert-circle",
-  violet: "information-circle",
 };
 
 export function ToastCard({ toast }: { toast: Toast }): ReactElement {

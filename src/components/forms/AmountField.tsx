@@ -8,7 +8,7 @@ import { AmountSheet } from "./AmountSheet";
 import { Field, type FieldProps } from "./Field";
 import { FieldBox } from "./FieldBox";
 
-interface AmountFieldProps extends FieldProps {
+interface AmountFieldProps extends Pick<FieldProps, "label" | "error"> {
   amountMinor: number | null;
   placeholder?: string;
   /** Called when the keypad closes, by any means, on a different amount. */

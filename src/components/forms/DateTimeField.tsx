@@ -6,17 +6,15 @@ import { useFormatter } from "../../hooks/useFormatter";
 import { Field, type FieldProps } from "./Field";
 import { FieldBox } from "./FieldBox";
 
-type DateTimeFieldProps = FieldProps & Pick<DateTimePickerProps, "mode" | "value" | "onChange">;
+type DateTimeFieldProps = Pick<FieldProps, "label" | "hint"> &
+  Pick<DateTimePickerProps, "mode" | "value" | "onChange">;
 
 export function DateTimeField({ mode, value, onChange, ...fieldProps }: DateTimeFieldProps): ReactElement {
   const { DateTimePicker } = useAdapters();
   const { formatDateWithYear, formatTime } = useFormatter();
   return (
     <Field {...fieldProps}>
-      <FieldBox
-        icon={mode === "date" ? "calendar-outline" : "time-outline"}
-        hasError={Boolean(fieldProps.error)}
-      >
+      <FieldBox icon={mode === "date" ? "calendar-outline" : "time-outline"}>
         <DateTimePicker
           mode={mode}
           value={value}

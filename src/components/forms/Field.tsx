@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../theme/layout";
 import { AppText } from "../common/AppText";
 import { FieldError } from "./FieldError";
-import { FieldLabel } from "./FieldLabel";
 
 export interface FieldProps {
   label: string;
@@ -24,7 +23,11 @@ export function Field({
 }: FieldProps & { children: ReactNode }): ReactElement {
   return (
     <View style={styles.field}>
-      {!isLabelHidden && <FieldLabel>{label}</FieldLabel>}
+      {!isLabelHidden && (
+        <AppText variant="label" color="muted" style={styles.label}>
+          {label}
+        </AppText>
+      )}
       {children}
       {hint && !error ? (
         <AppText variant="caption" color="muted" style={styles.hint}>
@@ -38,5 +41,6 @@ export function Field({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  label: { paddingHorizontal: SPACING.xs, paddingTop: SPACING.xs },
   hint: { paddingHorizontal: SPACING.xs },
 });

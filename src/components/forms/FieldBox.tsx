@@ -8,7 +8,7 @@ import { Surface, type SurfaceProps } from "../common/Surface";
 interface FieldBoxProps extends Omit<SurfaceProps, "style"> {
   icon?: IconName;
   isFocused?: boolean;
-  hasError: boolean;
+  hasError?: boolean;
 }
 
 /** The outlined row that holds the value of a field. */

@@ -4,11 +4,12 @@ import { getColumnWidth, MAX_COLUMN_WIDTH, RADII, SPACING } from "../../theme/la
 import { useTheme } from "../../theme/useTheme";
 import { Icon } from "../common/Icon";
 import { Touchable } from "../common/Touchable";
-import { Field, type FieldProps } from "./Field";
+import { Field } from "./Field";
 
 const MAX_PICTURE_SIZE = 56;
 
-interface PictureGridProps<Value> extends FieldProps {
+interface PictureGridProps<Value> {
+  label: string;
   options: readonly { value: Value; label: string }[];
   renderPicture(value: Value, size: number): ReactNode;
   value: Value | null;
@@ -19,13 +20,13 @@ interface PictureGridProps<Value> extends FieldProps {
 }
 
 export function PictureGrid<Value extends string>({
+  label,
   options,
   renderPicture,
   value,
   onSelect,
   columnCount = 6,
   shape = "circle",
-  ...fieldProps
 }: PictureGridProps<Value>): ReactElement {
   const { colors, tones, gradients } = useTheme();
   const cellStyle = { width: getColumnWidth(columnCount) };
@@ -36,8 +37,8 @@ export function PictureGrid<Value extends string>({
     borderColor: tones.violet.foreground,
   };
   return (
-    <Field {...fieldProps}>
-      <View role="radiogroup" aria-label={fieldProps.label} style={styles.grid}>
+    <Field label={label}>
+      <View role="radiogroup" aria-label={label} style={styles.grid}>
         {options.map((option) => (
           <View key={option.value} style={cellStyle}>
             <Touchable

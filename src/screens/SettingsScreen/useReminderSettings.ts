@@ -14,7 +14,7 @@ import {
   type ReminderPreferences,
 } from "../../services/reminders";
 
-export interface ReminderSettingsState {
+interface ReminderSettingsState {
   /** Null while loading. */
   settings: ReminderSettings | null;
   setKindEnabled(kind: ReminderKind, isEnabled: boolean): void;

@@ -9,7 +9,7 @@ import { assertOwner, assertParent } from "./authorization";
 import { verifySecret } from "./lockout";
 import { createSaltedHash } from "./saltedHash";
 
-export interface ChildPinChange {
+interface ChildPinChange {
   /** Ignored when the child has no PIN. */
   currentPin: string;
   /** Null removes the PIN. */

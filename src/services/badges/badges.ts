@@ -16,7 +16,7 @@ export interface LockedBadge {
   progress: BadgeProgress;
 }
 
-export interface BadgeCollection {
+interface BadgeCollection {
   /** In the order of unlocking. */
   unlocked: BadgeUnlock[];
   /** The most nearly earned first. */

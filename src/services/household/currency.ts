@@ -7,7 +7,7 @@ import { assertParent } from "../auth/authorization";
 import { reauthenticateParent } from "../auth/pins";
 import { runInTransaction, type ServiceContext } from "../context";
 
-export interface CurrencyChangePreview {
+interface CurrencyChangePreview {
   currency: Currency;
   balances: { child: Child; newBalanceMinor: number }[];
 }

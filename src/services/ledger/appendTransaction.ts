@@ -6,7 +6,7 @@ import { insertTransactions } from "../../repositories/transactions";
 import { unlockEarnedBadges } from "../badges/badgeProgress";
 import { createId, getTimestamp, type ServiceContext } from "../context";
 
-export type NewTransaction = Omit<Transaction, "sequence" | "id" | "date" | "createdAt">;
+type NewTransaction = Omit<Transaction, "sequence" | "id" | "date" | "createdAt">;
 
 /** The only function that appends to a ledger. The caller authorizes and holds a database transaction. */
 export function appendTransaction(

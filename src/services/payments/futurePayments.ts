@@ -16,7 +16,7 @@ import { rescheduleFutureChores } from "../chores/choreSuccessors";
 import { getToday, runInTransaction, type ServiceContext } from "../context";
 import { processDuePayments } from "./duePayments";
 
-export interface FuturePayments {
+interface FuturePayments {
   child: Child;
   transactionCount: number;
   amountMinor: number;

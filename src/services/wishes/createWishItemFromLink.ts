@@ -9,7 +9,7 @@ import type { ServiceContext } from "../context";
 import { getDisplayCurrency } from "../household/currency";
 import { createWishItem } from "./wishCommands";
 
-export interface FetchedWishItem {
+interface FetchedWishItem {
   wishItem: WishItem;
   price: FetchedPrice;
 }
