@@ -10,6 +10,18 @@ export const BADGE_KEYS = [
 ] as const;
 export type BadgeKey = (typeof BADGE_KEYS)[number];
 
+/** A count of records, except for the balance badges (whole currency units) and `patient_pig` (days). */
+export const BADGE_TARGETS: Record<BadgeKey, number> = {
+  first_coin: 1,
+  saver_10: 10,
+  saver_50: 50,
+  saver_100: 100,
+  goal_getter: 1,
+  helper: 5,
+  patient_pig: 30,
+  thoughtful: 3,
+};
+
 export interface BadgeUnlock {
   id: string;
   childId: string;

@@ -3,27 +3,7 @@ import { iterateScheduledPayments, type AllowancePlan } from "./allowanceRule";
 import type { ChildIdentity } from "./child";
 import type { Chore } from "./chore";
 import { shiftDate, toDate, toLocalDate, type LocalDate } from "./localDate";
-
-export const REMINDER_KINDS = ["allowance", "chores", "inbox"] as const;
-export type ReminderKind = (typeof REMINDER_KINDS)[number];
-
-export interface TimeOfDay {
-  hours: number;
-  minutes: number;
-}
-
-export interface ReminderSettings {
-  enabledKinds: ReminderKind[];
-  time: TimeOfDay;
-  /** True after a denied permission switched the reminders off. */
-  isPermissionDenied: boolean;
-}
-
-export const DEFAULT_REMINDER_SETTINGS: ReminderSettings = {
-  enabledKinds: [],
-  time: { hours: 17, minutes: 0 },
-  isPermissionDenied: false,
-};
+import { REMINDER_KINDS, type ReminderKind, type ReminderSettings } from "./reminderSettings";
 
 interface ReminderSources {
   children: ChildIdentity[];

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from "../adapters/KeyValueStorage";
 import { INITIAL_LOCKOUT, type Lockout } from "../domain/lockout";
-import { DEFAULT_REMINDER_SETTINGS, type ReminderSettings } from "../domain/reminders";
+import { DEFAULT_REMINDER_SETTINGS, type ReminderSettings } from "../domain/reminderSettings";
 
 const REMINDER_SETTINGS_KEY = "reminderSettings";
 

@@ -1,5 +1,5 @@
 import { listChildren } from "../repositories/children";
-import { unlockEarnedBadges } from "./badges/badgeProgress";
+import { unlockEarnedBadges } from "./badges/unlockEarnedBadges";
 import { createDueSuccessors } from "./chores/choreSuccessors";
 import { runInTransaction, type ServiceContext } from "./context";
 import { processDuePayments } from "./payments/duePayments";

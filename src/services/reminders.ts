@@ -1,5 +1,6 @@
 import type { Notifier } from "../adapters/Notifier";
-import { planReminders, REMINDER_IDS, type Reminder, type ReminderSettings } from "../domain/reminders";
+import { planReminders, REMINDER_IDS, type Reminder } from "../domain/reminders";
+import { type ReminderSettings } from "../domain/reminderSettings";
 import { listAllowanceRules } from "../repositories/allowanceRules";
 import { listChildren } from "../repositories/children";
 import { countFinishedChores, listUndecidedChores } from "../repositories/chores";

@@ -1,5 +1,5 @@
 import pluralize from "pluralize";
-import type { BadgeKey, BadgeProgress } from "../domain/badge";
+import { BADGE_TARGETS, type BadgeKey, type BadgeProgress } from "../domain/badge";
 import { toMinorUnits } from "../domain/money";
 import type { LockedBadge } from "../services/badges/badges";
 import type { Formatter } from "./createFormatter";
@@ -24,25 +24,23 @@ export function describeBadge(
   badgeKey: BadgeKey,
   { currency, formatShortMoney }: Formatter,
 ): BadgeDescription {
-  function describeBalanceBadge(wholeUnits: number): BadgeDescription {
-    const amount = formatShortMoney(toMinorUnits(wholeUnits, currency.fractionDigits));
-    return { goal: `Save up ${amount}.`, achievement: `You saved up ${amount}.` };
-  }
-
+  const target = BADGE_TARGETS[badgeKey];
+  const amount = formatShortMoney(toMinorUnits(target, currency.fractionDigits));
+  const balanceDescription = { goal: `Save up ${amount}.`, achievement: `You saved up ${amount}.` };
   const descriptions: Record<BadgeKey, BadgeDescription> = {
     first_coin: { goal: "Get your very first money.", achievement: "Your savings have started." },
-    saver_10: describeBalanceBadge(10),
-    saver_50: describeBalanceBadge(50),
-    saver_100: describeBalanceBadge(100),
+    saver_10: balanceDescription,
+    saver_50: balanceDescription,
+    saver_100: balanceDescription,
     goal_getter: { goal: "Save for a wish and buy it.", achievement: "You saved for a wish and bought it." },
-    helper: { goal: "Get paid for 5 chores.", achievement: "You've been paid for 5 chores." },
+    helper: { goal: `Get paid for ${target} chores.`, achievement: `You've been paid for ${target} chores.` },
     patient_pig: {
-      goal: "Keep your money for 30 days without spending.",
-      achievement: "You went 30 days without spending.",
+      goal: `Keep your money for ${target} days without spending.`,
+      achievement: `You went ${target} days without spending.`,
     },
     thoughtful: {
-      goal: "Ask before you spend, and get a yes 3 times.",
-      achievement: "You asked first, and got a yes 3 times.",
+      goal: `Ask before you spend, and get a yes ${target} times.`,
+      achievement: `You asked first, and got a yes ${target} times.`,
     },
   };
   return descriptions[badgeKey];

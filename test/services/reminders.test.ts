@@ -1,4 +1,4 @@
-import type { ReminderKind } from "../../src/domain/reminders";
+import { type ReminderKind } from "../../src/domain/reminderSettings";
 import { editChild, removeChild } from "../../src/services/children/childCommands";
 import { getReminderSettings, saveReminderPreferences, syncReminders } from "../../src/services/reminders";
 import { createLoggedOutContext, createParentContext, type TestContext } from "../support/contexts";

@@ -9,11 +9,13 @@ import { AppText } from "../common/AppText";
 import { Column, Row } from "../common/Flex";
 import { GradientCard } from "../common/GradientCard";
 
-/** One month of interest on the child's balance, or on a round amount when the pot is empty. */
+const EXAMPLE_COIN_COUNT = 100;
+
+/** One month of interest on `child.balanceMinor`, or on an example balance when that is zero. */
 export function InterestExample({ child, terms }: { child: Child; terms: InterestTerms }): ReactElement {
   const { currency, formatMoney, formatSignedMoney } = useFormatter();
   const { fractionDigits } = currency;
-  const balanceMinor = child.balanceMinor || 100 * getCoinMinor(fractionDigits);
+  const balanceMinor = child.balanceMinor || EXAMPLE_COIN_COUNT * getCoinMinor(fractionDigits);
   const interestMinor = calculateInterest(terms, [balanceMinor], 1, fractionDigits);
   return (
     <GradientCard childColor={child.color}>

@@ -14,6 +14,8 @@ import { CHART_HEIGHT, computeChartGeometry, findNearestPoint } from "./chartGeo
 import { SavingsPlot } from "./SavingsPlot";
 
 const PAN_THRESHOLD = 8;
+/** The axis labels the first date, today and, with a projection, the goal's date. */
+const GOAL_LABEL_INDEX = 2;
 
 interface SavingsChartProps {
   /** Not empty. */
@@ -84,7 +86,7 @@ export function SavingsChart({ points, projection, childColor }: SavingsChartPro
             key={index}
             variant="micro"
             color="muted"
-            style={[styles.startLabel, undefined, styles.goalLabel][index]}
+            style={[index === 0 && styles.startLabel, index === GOAL_LABEL_INDEX && styles.goalLabel]}
           >
             {formatter.formatRelativeDate(date)}
           </AppText>

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { ChildColor } from "../../domain/child";
+import { roundToPercent } from "../../text/roundToPercent";
 import type { Gradient } from "../../theme/colors";
 import { RADII } from "../../theme/layout";
 import { useTheme } from "../../theme/useTheme";
@@ -9,7 +10,7 @@ import { GradientFill } from "./GradientFill";
 const BAR_HEIGHT = 8;
 
 interface ProgressBarProps {
-  /** Clamped to the range 0 to 1. */
+  /** At least 0. The bar is full from 1. */
   ratio: number;
   accessibilityLabel: string;
   childColor?: ChildColor;
@@ -23,12 +24,11 @@ export function ProgressBar({
   isOnGradient,
 }: ProgressBarProps): ReactElement {
   const { colors, gradients, childColors } = useTheme();
-  const isComplete = ratio >= 1;
-  const percent = isComplete ? 100 : Math.min(Math.round(Math.max(ratio, 0) * 100), 99);
+  const percent = Math.round(roundToPercent(ratio) * 100);
 
   function getFillGradient(): Gradient {
     if (isOnGradient) return gradients.gold;
-    if (isComplete) return gradients.mint;
+    if (ratio >= 1) return gradients.mint;
     return childColors[childColor].vividGradient;
   }
 

@@ -7,7 +7,7 @@ import { Section } from "../../components/common/Section";
 import { DateTimeField } from "../../components/forms/DateTimeField";
 import { SwitchRow } from "../../components/forms/SwitchRow";
 import { toDate } from "../../domain/localDate";
-import { REMINDER_KINDS, type ReminderKind } from "../../domain/reminders";
+import { REMINDER_KINDS, type ReminderKind } from "../../domain/reminderSettings";
 import { useFormatter } from "../../hooks/useFormatter";
 import type { Tone } from "../../theme/colors";
 import { useReminderSettings } from "./useReminderSettings";

@@ -4,7 +4,7 @@ import {
   type ReminderKind,
   type ReminderSettings,
   type TimeOfDay,
-} from "../../domain/reminders";
+} from "../../domain/reminderSettings";
 import { useCommand } from "../../hooks/useCommand";
 import { QueryContext } from "../../hooks/useQuery";
 import { useRequiredContext } from "../../hooks/useRequiredContext";

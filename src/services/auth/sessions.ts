@@ -55,6 +55,7 @@ export function switchToChildSession(context: ServiceContext, childId: string): 
   return startSession(context, { role: "child", childId: getChild(context.database, childId).id });
 }
 
+/** Async, so that a failing write becomes a rejection that `Promise.any` can ignore. */
 async function clearSessionId(context: ServiceContext): Promise<void> {
   updateHousehold(context.database, { sessionId: null, keepLoggedIn: false });
 }

@@ -6,8 +6,8 @@ import {
   type BadgeUnlock,
 } from "../../domain/badge";
 import { getBadgeUnlock, listBadgeUnlocks, updateBadgeUnlock } from "../../repositories/badgeUnlocks";
-import { getChild } from "../../repositories/children";
-import { assertOwner, assertOwnerOrParent } from "../auth/authorization";
+import { assertOwner } from "../auth/authorization";
+import { getAuthorizedChild } from "../children/childQueries";
 import { getTimestamp, type ServiceContext } from "../context";
 import { getBadgeProgress } from "./badgeProgress";
 
@@ -24,8 +24,7 @@ interface BadgeCollection {
 }
 
 export function getBadges(context: ServiceContext, childId: string): BadgeCollection {
-  assertOwnerOrParent(context.session, childId);
-  const child = getChild(context.database, childId);
+  const child = getAuthorizedChild(context, childId);
   const unlocked = listBadgeUnlocks(context.database, childId);
   const locked = BADGE_KEYS.filter((badgeKey) => unlocked.every((unlock) => unlock.badgeKey !== badgeKey))
     .map((badgeKey) => ({ badgeKey, progress: getBadgeProgress(context, child, badgeKey) }))

@@ -29,9 +29,13 @@ export function getChildren(context: ServiceContext): Child[] {
   return listChildren(context.database);
 }
 
-export function getChildOverview(context: ServiceContext, childId: string): ChildOverview {
+export function getAuthorizedChild(context: ServiceContext, childId: string): Child {
   assertOwnerOrParent(context.session, childId);
-  return buildChildOverview(context, getChild(context.database, childId));
+  return getChild(context.database, childId);
+}
+
+export function getChildOverview(context: ServiceContext, childId: string): ChildOverview {
+  return buildChildOverview(context, getAuthorizedChild(context, childId));
 }
 
 export function getChildOverviews(context: ServiceContext): ChildOverview[] {

@@ -5,6 +5,7 @@ import { reauthenticateParent } from "../auth/pins";
 import type { ServiceContext } from "../context";
 import { replaceScheduledReminders } from "../reminders";
 
+/** Async, so that a failure becomes a rejection and the other stores are still cleared. */
 async function deleteAllImages(imageStorage: ImageStorage): Promise<void> {
   for (const fileName of imageStorage.listFileNames()) imageStorage.deleteImage(fileName);
 }

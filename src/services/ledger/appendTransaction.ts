@@ -3,7 +3,7 @@ import { ServiceError } from "../../domain/ServiceError";
 import type { BalanceChange, Transaction } from "../../domain/transaction";
 import { getChild, recomputeBalance } from "../../repositories/children";
 import { insertTransactions } from "../../repositories/transactions";
-import { unlockEarnedBadges } from "../badges/badgeProgress";
+import { unlockEarnedBadges } from "../badges/unlockEarnedBadges";
 import { createId, getTimestamp, type ServiceContext } from "../context";
 
 type NewTransaction = Omit<Transaction, "sequence" | "id" | "date" | "createdAt">;

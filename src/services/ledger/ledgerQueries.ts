@@ -7,11 +7,11 @@ import {
   type LedgerEntry,
   type LedgerFilter,
 } from "../../domain/transaction";
-import { getChild } from "../../repositories/children";
 import { listCategoryFlows } from "../../repositories/effectiveTransactions";
 import { listClosingBalances, listLedgerEntries, type LedgerCursor } from "../../repositories/ledgerEntries";
 import { findFirstTransactionDate } from "../../repositories/transactions";
 import { assertOwnerOrParent } from "../auth/authorization";
+import { getAuthorizedChild } from "../children/childQueries";
 import { getToday, type ServiceContext } from "../context";
 
 const LEDGER_PAGE_SIZE = 30;
@@ -30,8 +30,7 @@ export function getLedgerPage(
   filter: LedgerFilter,
   cursor: LedgerCursor | null,
 ): LedgerPage {
-  assertOwnerOrParent(context.session, childId);
-  const child = getChild(context.database, childId);
+  const child = getAuthorizedChild(context, childId);
   const rows = listLedgerEntries(context.database, child, filter, cursor, LEDGER_PAGE_SIZE + 1);
   const entries = rows.slice(0, LEDGER_PAGE_SIZE);
   const hasNextPage = rows.length > entries.length;
@@ -39,8 +38,7 @@ export function getLedgerPage(
 }
 
 export function getRecentEntries(context: ServiceContext, childId: string): LedgerEntry[] {
-  assertOwnerOrParent(context.session, childId);
-  const child = getChild(context.database, childId);
+  const child = getAuthorizedChild(context, childId);
   return listLedgerEntries(context.database, child, EMPTY_LEDGER_FILTER, null, RECENT_ENTRY_COUNT);
 }
 
@@ -50,8 +48,7 @@ export function getSavingsHistory(
   childId: string,
   range: HistoryRange,
 ): BalancePoint[] {
-  assertOwnerOrParent(context.session, childId);
-  const child = getChild(context.database, childId);
+  const child = getAuthorizedChild(context, childId);
   const firstDate = findFirstTransactionDate(context.database, childId);
   if (firstDate === null) return [];
   const today = getToday(context);

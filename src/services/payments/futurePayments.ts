@@ -11,7 +11,7 @@ import {
   sumAutomaticTransactionsAfter,
 } from "../../repositories/transactions";
 import { assertParent } from "../auth/authorization";
-import { unlockEarnedBadges } from "../badges/badgeProgress";
+import { unlockEarnedBadges } from "../badges/unlockEarnedBadges";
 import { rescheduleFutureChores } from "../chores/choreSuccessors";
 import { getToday, runInTransaction, type ServiceContext } from "../context";
 import { processDuePayments } from "./duePayments";

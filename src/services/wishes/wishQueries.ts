@@ -1,14 +1,13 @@
-import type { Child } from "../../domain/child";
 import { findForecast, projectBalances, type Forecast } from "../../domain/forecast";
 import { countDaysBetween } from "../../domain/localDate";
 import type { SpendRequest } from "../../domain/spendRequest";
 import type { BalancePoint } from "../../domain/transaction";
 import { isAffordable, isPriced, type PricedWishItem, type WishItem } from "../../domain/wishItem";
 import { listAllowanceRulesOfChild } from "../../repositories/allowanceRules";
-import { getChild } from "../../repositories/children";
 import { listPendingRequestsOfChild } from "../../repositories/spendRequests";
 import { listActiveWishItems, listBoughtWishItems } from "../../repositories/wishItems";
 import { assertOwnerOrParent } from "../auth/authorization";
+import { getAuthorizedChild } from "../children/childQueries";
 import { getToday, type ServiceContext } from "../context";
 
 export interface ActiveWish {
@@ -29,11 +28,6 @@ export interface SpendTradeOff {
   remainingMinor: number;
   /** Null when no active allowance rule reaches the price. */
   delayDays: number | null;
-}
-
-function getAuthorizedChild(context: ServiceContext, childId: string): Child {
-  assertOwnerOrParent(context.session, childId);
-  return getChild(context.database, childId);
 }
 
 /** Cheapest first. */

@@ -1,6 +1,6 @@
 import type { Backup } from "../../../src/domain/backup/backup";
 import { parseBackup } from "../../../src/domain/backup/parseBackup";
-import { DEFAULT_REMINDER_SETTINGS } from "../../../src/domain/reminders";
+import { DEFAULT_REMINDER_SETTINGS } from "../../../src/domain/reminderSettings";
 import { EMPTY_LEDGER_FILTER } from "../../../src/domain/transaction";
 import { changeChildPin, changeParentPin, clearChildPin } from "../../../src/services/auth/pins";
 import { replaceRecoveryCode } from "../../../src/services/auth/recovery";

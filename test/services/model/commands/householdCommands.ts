@@ -1,4 +1,4 @@
-import { REMINDER_KINDS } from "../../../../src/domain/reminders";
+import { REMINDER_KINDS } from "../../../../src/domain/reminderSettings";
 import { createHouseholdFromBackup, restoreBackup } from "../../../../src/services/backup/restoreBackup";
 import { markBadgeSeen } from "../../../../src/services/badges/badges";
 import { createChild, editChild, removeChild } from "../../../../src/services/children/childCommands";
