@@ -18,12 +18,12 @@ import { ThemeContext } from "./theme/useTheme";
 export function App({ adapters }: { adapters: AppAdapters }): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const theme = useColorScheme() === "dark" ? DARK_THEME : LIGHT_THEME;
-  const { state, restart } = useStartup(adapters);
+  const { state, restartApp } = useStartup(adapters);
   const isReady = state.status !== "loading" && (areFontsLoaded || fontError !== null);
   useSplashScreen(isReady);
 
   function renderError(error: unknown): ReactElement {
-    return <ErrorScreen error={error} onRetry={restart} />;
+    return <ErrorScreen error={error} onRetry={restartApp} />;
   }
 
   return (

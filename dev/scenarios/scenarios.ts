@@ -18,7 +18,7 @@ interface Scenario {
 const DEMO_HISTORIES = [MIA_HISTORY, LEO_HISTORY, ZARA_HISTORY];
 const NEW_CHILD_HISTORY = { ...MIA_HISTORY, startingBalanceMinor: 0, events: [] };
 
-async function seedWrongClock(adapters: Adapters): Promise<void> {
+async function seedFuturePayments(adapters: Adapters): Promise<void> {
   await replayHistories(adapters, "EUR", DEMO_HISTORIES);
   const futureTimestamp = addMonths(adapters.clock.getTimestamp(), 3).getTime();
   runCatchUp(await openServiceContext({ ...adapters, clock: { getTimestamp: () => futureTimestamp } }));
@@ -34,7 +34,7 @@ export const SCENARIOS: Record<string, Scenario> = {
   },
   extremes: { label: "Extremes", seed: (adapters) => replayHistories(adapters, "EUR", EXTREME_HISTORIES) },
   yen: { label: "Japanese yen", seed: (adapters) => replayHistories(adapters, "JPY", DEMO_HISTORIES) },
-  "wrong-clock": { label: "Wrong clock", seed: seedWrongClock },
+  "wrong-clock": { label: "Wrong clock", seed: seedFuturePayments },
   "newer-database": {
     label: "Start-up error",
     seed: async ({ databaseFile }) => databaseFile.openDatabase().execSync("PRAGMA user_version = 999"),

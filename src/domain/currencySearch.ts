@@ -1,7 +1,7 @@
 import { CURRENCY_OPTIONS, findCurrency, getCurrency, type CurrencyOption } from "./currency";
 import { toSearchText } from "./text";
 
-/** Listed first, in this order, each with the everyday names and symbols that ISO 4217 lacks. */
+/** Listed first, in this order, each with the informal names and symbols that ISO 4217 lacks. */
 const ALIASES_BY_COMMON_CODE: Record<string, string> = {
   USD: "$ USA America",
   EUR: "€ Europe Holland",

@@ -11,7 +11,7 @@ export interface Household {
   recoveryCodeSalt: string;
   /** The newest ledger sequence included in a payment summary that a parent has seen. */
   seenSequence: number;
-  /** Due dates past the catch-up limit that a parent has not been told about. */
+  /** Due dates past the catch-up limit that no payment summary has reported to a parent. */
   skippedPaymentCount: number;
   lastBackupAt: number | null;
   createdAt: number;

@@ -30,7 +30,7 @@ export interface InterestRule extends InterestTerms {
 }
 
 interface InterestPeriod {
-  /** The dates of the month on which interest was switched on. */
+  /** The dates of the month on which interest was enabled. */
   accrualDates: LocalDate[];
   monthDayCount: number;
 }

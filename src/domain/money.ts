@@ -31,7 +31,7 @@ export function toMinorUnits(wholeUnits: number, fractionDigits: number): number
   return wholeUnits * 10 ** fractionDigits;
 }
 
-/** A typical pocket-money coin: one whole unit, or a hundred in a currency without fraction digits. */
+/** The unit of presets and coin artwork: one whole unit, or 100 in a currency without fraction digits. */
 export function getCoinMinor(fractionDigits: number): number {
   return fractionDigits === 0 ? 100 : toMinorUnits(1, fractionDigits);
 }

@@ -9,7 +9,7 @@ export interface TimeOfDay {
 export interface ReminderSettings {
   enabledKinds: ReminderKind[];
   time: TimeOfDay;
-  /** True after a denied permission switched the reminders off. */
+  /** True after a denied permission disabled the reminders. */
   isPermissionDenied: boolean;
 }
 

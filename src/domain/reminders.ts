@@ -74,7 +74,7 @@ function listInboxTexts({ inboxCount }: ReminderSources, firstDate: LocalDate): 
   }));
 }
 
-const TEXT_LISTERS = { allowance: listAllowanceTexts, chores: listChoreTexts, inbox: listInboxTexts };
+const TEXT_BUILDERS = { allowance: listAllowanceTexts, chores: listChoreTexts, inbox: listInboxTexts };
 
 /** Reminders appear on the lock screen, so their text holds no amounts. */
 export function planReminders(
@@ -83,10 +83,10 @@ export function planReminders(
   timestamp: number,
 ): Reminder[] {
   const today = toLocalDate(timestamp);
-  const isTimeAhead = set(toDate(today), settings.time).getTime() > timestamp;
-  const firstDate = isTimeAhead ? today : shiftDate(today, 1);
+  const isTimeLaterToday = set(toDate(today), settings.time).getTime() > timestamp;
+  const firstDate = isTimeLaterToday ? today : shiftDate(today, 1);
   return settings.enabledKinds.flatMap((kind) =>
-    TEXT_LISTERS[kind](sources, firstDate).map(({ date, text }, index) => ({
+    TEXT_BUILDERS[kind](sources, firstDate).map(({ date, text }, index) => ({
       id: getReminderId(kind, index),
       when: set(toDate(date), settings.time),
       text,

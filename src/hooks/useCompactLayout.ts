@@ -7,9 +7,9 @@ const TEXT_HEIGHT = 280;
 const MIN_LARGE_FONT_SCALE = 1.5;
 
 interface CompactLayout {
-  /** A row has little room for text, because the window is narrow or the font scale is large. */
+  /** A row has little width for text, because the window is narrow or the font scale is large. */
   isNarrow: boolean;
-  /** A screen has little room for artwork, because the window is short or the font scale is large. */
+  /** A screen has little height for artwork, because the window is short or the font scale is large. */
   isShort: boolean;
   hasLargeText: boolean;
 }

@@ -18,7 +18,7 @@ export interface DiscardGuard {
   cancelDiscard(): void;
 }
 
-/** Also covers Android Back and the iOS swipe. */
+/** Also intercepts Android Back and the iOS swipe. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   const navigation = useNavigation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);

@@ -7,7 +7,7 @@ interface PhotoImport {
   errorMessage: string | null;
 }
 
-/** `onImported` receives the stored file name. A file that no record adopts is deleted at the next start-up. */
+/** `onImported` receives the stored file name. An unreferenced file is deleted at the next start-up. */
 export function usePhotoImport(onImported: (fileName: string) => void): PhotoImport {
   const { imageStorage, photoPicker } = useAdapters();
   const [status, setStatus] = useState<"idle" | "importing" | "failed">("idle");

@@ -2,7 +2,7 @@ import { createContext, useMemo } from "react";
 import type { ServiceContext } from "../services/context";
 import { useRequiredContext } from "./useRequiredContext";
 
-/** The `ServiceContext` that queries read from. It stands still while the enclosing screen is not focused. */
+/** The `ServiceContext` that queries read from. It is not updated while the enclosing screen is not focused. */
 export const QueryContext = createContext<ServiceContext | null>(null);
 QueryContext.displayName = "QueryContext";
 

@@ -8,20 +8,20 @@ type StartupState =
 
 interface Startup {
   state: StartupState;
-  restart(): void;
+  restartApp(): void;
 }
 
 export function useStartup(adapters: Adapters): Startup {
   const [state, setState] = useState<StartupState>({ status: "loading" });
-  const restart = useCallback(() => setState({ status: "loading" }), []);
+  const restartApp = useCallback(() => setState({ status: "loading" }), []);
 
   useEffect(() => {
     if (state.status !== "loading") return;
     openServiceContext(adapters).then(
-      (context) => setState({ status: "ready", store: createAppStore(context, restart) }),
+      (context) => setState({ status: "ready", store: createAppStore(context, restartApp) }),
       (error: unknown) => setState({ status: "failed", error }),
     );
-  }, [adapters, restart, state.status]);
+  }, [adapters, restartApp, state.status]);
 
-  return { state, restart };
+  return { state, restartApp };
 }

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement, type ReactNode } from "react";
 import { SmashOverlay } from "../components/celebration/SmashOverlay";
-import { Coverable } from "../components/common/Coverable";
+import { OverlayContainer } from "../components/common/OverlayContainer";
 import { ToastProvider } from "../components/common/ToastProvider";
 import { sumAmounts } from "../domain/money";
 import { useAppStore } from "../hooks/useAppStore";
@@ -44,7 +44,7 @@ function SmashLayer({ children }: { children: ReactNode }): ReactElement {
       onDismiss={() => setBalanceChanges([])}
     />
   );
-  return <Coverable overlay={overlay}>{children}</Coverable>;
+  return <OverlayContainer overlay={overlay}>{children}</OverlayContainer>;
 }
 
 function AppLifecycle(): null {

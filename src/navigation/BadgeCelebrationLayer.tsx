@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement, type ReactNode } from "react";
 import { BadgeOverlay } from "../components/celebration/BadgeOverlay";
-import { Coverable } from "../components/common/Coverable";
+import { OverlayContainer } from "../components/common/OverlayContainer";
 import { useAppStore } from "../hooks/useAppStore";
 import { useCommand } from "../hooks/useCommand";
 import { useFormatter } from "../hooks/useFormatter";
@@ -20,7 +20,7 @@ export function BadgeCelebrationLayer({ childId, children }: BadgeCelebrationLay
   const unlock = useMemo(() => findUnseenBadge(context, childId), [context, childId]);
   const markSeen = useCommand(markBadgeSeen, { isRepeatable: true });
 
-  // A failing write would otherwise leave the overlay open for good.
+  // A failing write would otherwise make the overlay impossible to dismiss.
   const overlay = unlock && !isSmashPlaying && !markSeen.error && (
     <BadgeOverlay
       key={unlock.id}
@@ -30,5 +30,5 @@ export function BadgeCelebrationLayer({ childId, children }: BadgeCelebrationLay
       onDismiss={() => markSeen.run(unlock.id)}
     />
   );
-  return <Coverable overlay={overlay}>{children}</Coverable>;
+  return <OverlayContainer overlay={overlay}>{children}</OverlayContainer>;
 }

@@ -47,7 +47,7 @@ export function listAutomaticTotalsSince(
   childIds: string[],
   sequence: number,
 ): (TransactionTotal & { source: TransactionSource })[] {
-  // With `childId IN` in place of the join, the planner scans every payment ever made.
+  // With `childId IN` instead of the join, the planner scans every payment ever made.
   return database.getAllSync(
     `SELECT source, COUNT(*) AS transactionCount, SUM(amountMinor) AS amountMinor
      FROM json_each(?) CROSS JOIN effectiveTransactions ON childId = value

@@ -50,7 +50,7 @@ export function findFirstTransactionDate(database: Database, childId: string): L
   return getScalar(database, "SELECT MIN(date) FROM transactions WHERE childId = ?", [childId]);
 }
 
-/** `amountMinor` leaves out reversed payments, whose removal does not change the balance. */
+/** `amountMinor` excludes reversed payments, whose removal does not change the balance. */
 export function sumAutomaticTransactionsAfter(
   database: Database,
   childId: string,

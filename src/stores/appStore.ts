@@ -7,7 +7,7 @@ import type { ServiceContext } from "../services/context";
 export interface AppStoreState {
   /** Replaced by a copy after every command. Queries read again when its identity changes. */
   context: ServiceContext;
-  /** Shown once, in place of every other screen. */
+  /** Shown once, instead of any other screen. */
   issuedRecoveryCode: string | null;
   /** True for the session that setup starts, which opens on Add Child. */
   isNewHousehold: boolean;

@@ -6,7 +6,7 @@ export const AGE_VIEW_LABELS: Record<AgeView, { name: string; description: strin
   teen: { name: "13 and over", description: "A card, a chart and a monthly summary." },
 };
 
-interface ChildWording {
+interface ChildLabels {
   formatGreeting(name: string): string;
   historyTitle: string;
   recentTitle: string;
@@ -15,7 +15,7 @@ interface ChildWording {
   waitingLabel: string;
 }
 
-const STANDARD_WORDING: ChildWording = {
+const STANDARD_LABELS: ChildLabels = {
   formatGreeting: (name) => `Hi, ${name}!`,
   historyTitle: "Your savings",
   recentTitle: "Recent",
@@ -24,9 +24,9 @@ const STANDARD_WORDING: ChildWording = {
   waitingLabel: "Waiting for a parent",
 };
 
-export const CHILD_WORDING: Record<AgeView, ChildWording> = {
-  young: { ...STANDARD_WORDING, historyTitle: "Watch it grow", waitingLabel: "Waiting" },
-  standard: STANDARD_WORDING,
+export const CHILD_LABELS: Record<AgeView, ChildLabels> = {
+  young: { ...STANDARD_LABELS, historyTitle: "Watch it grow", waitingLabel: "Waiting" },
+  standard: STANDARD_LABELS,
   teen: {
     formatGreeting: (name) => name,
     historyTitle: "Balance history",
@@ -37,5 +37,5 @@ export const CHILD_WORDING: Record<AgeView, ChildWording> = {
   },
 };
 
-/** A parent sees a child's wishes in the grown-up wording. */
+/** The age view in which a parent session renders a child's wish items. */
 export const PARENT_AGE_VIEW: AgeView = "teen";

@@ -5,14 +5,14 @@ import type { PaymentSummary } from "../services/payments/paymentSummary";
 import type { Formatter } from "./createFormatter";
 
 /** `3 allowances arrived` */
-function describeArrivals({ allowanceCount, interestCount }: PaymentSummary): string {
+function describePaymentCounts({ allowanceCount, interestCount }: PaymentSummary): string {
   if (allowanceCount === 0) return "Interest arrived";
   const allowances = pluralize("allowance", allowanceCount, true);
   return interestCount === 0 ? `${allowances} arrived` : `${allowances} and interest arrived`;
 }
 
 export function describePaymentSummary(summary: PaymentSummary, formatter: Formatter): string {
-  const arrivals = `${describeArrivals(summary)}: ${formatter.formatMoney(summary.amountMinor)}`;
+  const arrivals = `${describePaymentCounts(summary)}: ${formatter.formatMoney(summary.amountMinor)}`;
   if (summary.skippedCount === 0) return arrivals;
   const skipped = pluralize("older payday", summary.skippedCount, true);
   return `${arrivals}. We skipped ${skipped}, because an allowance catches up ${MAX_CATCH_UP_PAYMENTS} at most.`;

@@ -25,8 +25,8 @@ export interface Theme {
     darkCard: string;
     badge: string;
     backdrop: string;
-    topWash: string;
-    sideWash: string;
+    topTint: string;
+    sideTint: string;
   };
   tones: Record<Tone, { foreground: string; background: string }>;
   gradients: Record<"brand" | "danger" | "mint" | "gold", Gradient>;
@@ -86,8 +86,8 @@ export const LIGHT_THEME: Theme = {
     muted: "#5A5F73",
     placeholder: "#8C88A8",
     backdrop: "#19153573",
-    topWash: "#E5DAFF",
-    sideWash: "#DCF7EA",
+    topTint: "#E5DAFF",
+    sideTint: "#DCF7EA",
   },
   tones: {
     violet: { foreground: "#5B2FD1", background: "#ECE5FF" },
@@ -126,8 +126,8 @@ export const DARK_THEME: Theme = {
     muted: "#B0ACCB",
     placeholder: "#77719F",
     backdrop: "#05030FB8",
-    topWash: "#2C1C66",
-    sideWash: "#0F2B33",
+    topTint: "#2C1C66",
+    sideTint: "#0F2B33",
   },
   tones: {
     violet: { foreground: "#BDA6FF", background: "#33266B" },

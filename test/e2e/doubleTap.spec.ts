@@ -12,7 +12,7 @@ import {
 import { expect, test } from "./support/fixtures";
 import { openPreview } from "./support/openPreview";
 
-/** The page's clock stands still, so that the taps count as one double tap on a slow machine too. */
+/** The page's clock is paused, so that the taps count as one double tap on a slow machine too. */
 async function doubleTapButton(page: Page, name: string, nextScreenText: string) {
   const { x, y, width, height } = (await findControl(page, "button", name).boundingBox())!;
   await pauseClock(page);

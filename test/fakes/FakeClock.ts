@@ -4,7 +4,7 @@ function getMorningTimestamp(date: string): number {
   return new Date(`${date}T10:00:00`).getTime();
 }
 
-/** Starts on Friday 2027-01-08 at 10:00 local time, and changes only when told to. */
+/** Starts on Friday 2027-01-08 at 10:00 local time, and changes only through its methods. */
 export class FakeClock implements Clock {
   private timestamp = getMorningTimestamp("2027-01-08");
 

@@ -157,7 +157,7 @@ describe("the interest form", () => {
     expect(screen.getByText("1.15% a month, up to €0.29")).toBeOnTheScreen();
   });
 
-  it("switches interest off", async () => {
+  it("disables interest", async () => {
     saveInterestRule(context, childId, { rateBasisPoints: 200, capMinor: null });
     await openInterestForm();
 

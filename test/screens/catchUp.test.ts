@@ -123,7 +123,7 @@ describe("the payment summary", () => {
   });
 });
 
-describe("payments made under a wrong clock", () => {
+describe("payments made under an incorrect clock", () => {
   beforeEach(() => {
     insertAllowanceRule(context, { childId, amountMinor: 200, weekday: 1 });
     runCatchUpOn(context, "2027-01-26");
@@ -151,7 +151,7 @@ describe("payments made under a wrong clock", () => {
   });
 });
 
-it("announces a young child's allowance as payday", async () => {
+it("shows a young child the payment as coins", async () => {
   const family = await createFamily({ birthYear: 2021 });
   insertAllowanceRule(family.context, { childId: family.childId });
   family.context.adapters.clock.setDate("2027-01-11");

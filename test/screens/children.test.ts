@@ -156,7 +156,7 @@ describe("Child Home", () => {
     expect(screen.getByLabelText("5 of 10 coins saved")).toBeOnTheScreen();
   });
 
-  it("lets a young child finish a chore from its tile", async () => {
+  it("allows a young child to finish a chore from its tile", async () => {
     await openChildHome(2021);
 
     await pressButton(/Make the bed/);
@@ -164,7 +164,7 @@ describe("Child Home", () => {
     expect(screen.getByText("Waiting")).toBeOnTheScreen();
   });
 
-  it("makes the piggy react to a tap", async () => {
+  it("plays the piggy's reaction on a press", async () => {
     await openChildHome(2021);
 
     await pressButton("Tickle the piggy");

@@ -172,7 +172,7 @@ describe("the monthly summary and the chart", () => {
     expect(getControl("radio", /January 2027: €10\.00 in, €2\.50 spent/)).toBeChecked();
   });
 
-  it("goes back as far as the first month", async () => {
+  it("disables Earlier month at the first month of the ledger", async () => {
     await renderAppAsChild(context, childId);
     await pressButton("Earlier months");
 

@@ -33,7 +33,7 @@ describe("Settings", () => {
     "New recovery code",
     "Change currency",
     "Erase all data",
-  ])("keeps %s behind the PIN", async (rowName) => {
+  ])("requires the PIN for %s", async (rowName) => {
     await pressButton(rowName);
 
     await pressKeys("0000");
@@ -70,7 +70,7 @@ describe("reminders", () => {
     });
   });
 
-  it("are cancelled when switched off", async () => {
+  it("are cancelled when disabled", async () => {
     await pressControl("switch", "Payday");
 
     await pressControl("switch", "Payday");
@@ -87,7 +87,7 @@ describe("reminders", () => {
     expect(getScheduledReminders()).toEqual([]);
   });
 
-  it("keep both kinds when the second is switched on while the first is being saved", async () => {
+  it("keep both kinds when the second is enabled while the first is being saved", async () => {
     jest
       .spyOn(context.adapters.notifier, "requestPermission")
       .mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 600, "granted")));
@@ -100,7 +100,7 @@ describe("reminders", () => {
     expect(getControl("switch", "Open chores")).toBeChecked();
   });
 
-  it("stay off with a hint when permission is denied", async () => {
+  it("stay disabled with a hint when permission is denied", async () => {
     context.adapters.notifier.promptResponse = "denied";
 
     await pressControl("switch", "Payday");
@@ -118,7 +118,7 @@ describe("reminders", () => {
     expect(context.adapters.notifier.calls).toContainEqual({ method: "openSystemSettings" });
   });
 
-  it("switch off when permission is revoked in the background", async () => {
+  it("are disabled when permission is revoked in the background", async () => {
     await pressControl("switch", "Payday");
 
     context.adapters.notifier.currentPermission = "denied";
@@ -128,7 +128,7 @@ describe("reminders", () => {
     expect(screen.getByText(PERMISSION_HINT)).toBeOnTheScreen();
   });
 
-  it("stay off and report a failing notifier", async () => {
+  it("stay disabled and report a failing notifier", async () => {
     context.adapters.notifier.isFailing = true;
 
     await pressControl("switch", "Payday");

@@ -194,7 +194,7 @@ describe("the wishlist", () => {
     expect(countInboxItems(context)).toBe(0);
   });
 
-  it("lets a parent add a wish manually, once on a double tap", async () => {
+  it("allows a parent to add a wish manually, once on a double tap", async () => {
     await renderApp(context);
     await pressButton("Mia");
     await pressButton("Set a savings goal");
@@ -208,7 +208,7 @@ describe("the wishlist", () => {
     expect(getWishItems()).toMatchObject([{ title: "Scooter", priceMinor: 6000, icon: "bike" }]);
   });
 
-  it("lets a parent buy an affordable wish for the child", async () => {
+  it("allows a parent to buy an affordable wish for the child", async () => {
     insertWishItem(context, { childId, title: "Toy Robot", priceMinor: 600 });
     await renderApp(context);
     await pressButton("Mia");

@@ -72,7 +72,7 @@ it.each([
   expect(getScheduledReminders()[0]?.when).toEqual(new Date(expectedTime));
 });
 
-it("schedules nothing for a kind that is switched off", async () => {
+it("schedules nothing for a kind that is disabled", async () => {
   insertChore(context, { childId });
 
   await enableReminders(["allowance", "inbox"]);
@@ -108,13 +108,13 @@ describe("with every kind scheduled", () => {
     expect(getScheduledReminders()).toEqual([]);
   });
 
-  it("cancels all when every kind is switched off", async () => {
+  it("cancels all when every kind is disabled", async () => {
     await enableReminders([]);
 
     expect(getScheduledReminders()).toEqual([]);
   });
 
-  it("switches off when the permission is revoked", async () => {
+  it("disables every kind when the permission is revoked", async () => {
     context.adapters.notifier.currentPermission = "denied";
 
     await syncReminders(context);
@@ -130,7 +130,7 @@ describe("after the permission prompt is denied", () => {
     await enableReminders(["chores"]);
   });
 
-  it("stays off and reports the denial", async () => {
+  it("stays disabled and reports the denial", async () => {
     expect(await getReminderSettings(context)).toMatchObject({ enabledKinds: [], isPermissionDenied: true });
   });
 

@@ -123,7 +123,7 @@ it.each(["Europe/Berlin", "Australia/Sydney", "America/Los_Angeles"])(
   },
 );
 
-it("pays a Monday once when a flight west repeats it", async () => {
+it("pays a Monday once when a time zone change repeats it", async () => {
   setTimeZone("Europe/Berlin");
   const { context, clock, childId } = await createFamily("2027-01-08");
   insertAllowanceRule(context, { childId, weekday: 1 });

@@ -26,7 +26,7 @@ describe.each([
   ["light", LIGHT_THEME],
   ["dark", DARK_THEME],
 ])("contrast in the %s theme", (_name, { colors, tones, gradients, childColors }) => {
-  const screenSurfaces = [colors.background, colors.topWash, colors.sideWash, colors.card, colors.inset];
+  const screenSurfaces = [colors.background, colors.topTint, colors.sideTint, colors.card, colors.inset];
 
   it("is 4.5:1 for every text colour on every surface", () => {
     const foregrounds = [

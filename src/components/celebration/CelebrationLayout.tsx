@@ -8,7 +8,7 @@ import { DARK_THEME } from "../../theme/colors";
 import { COLUMN_STYLE, MAX_COLUMN_WIDTH, SPACING } from "../../theme/layout";
 import { useEntranceStyle } from "../../theme/motion";
 import { Entrance } from "../common/Entrance";
-import { RadialWash } from "../common/RadialWash";
+import { RadialGradientFill } from "../common/RadialGradientFill";
 import { RayBackdrop } from "./RayBackdrop";
 
 const MIN_ARTWORK_SIZE = 130;
@@ -41,7 +41,10 @@ export function CelebrationLayout({
   return (
     <Animated.View role="dialog" aria-modal aria-label={announcement} style={[styles.overlay, entranceStyle]}>
       <StatusBar style="light" />
-      <RadialWash color={DARK_THEME.gradients.brand[0]} ellipse={{ cx: 50, cy: 38, rx: 220, ry: 84 }} />
+      <RadialGradientFill
+        color={DARK_THEME.gradients.brand[0]}
+        ellipse={{ cx: 50, cy: 38, rx: 220, ry: 84 }}
+      />
       <View style={[styles.content, { paddingTop: insets.top }]}>
         <View style={{ width: artworkSize, height: artworkSize }}>
           <RayBackdrop />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Defs, Path, RadialGradient, Stop } from "react-native-svg";
 import { useTheme } from "../../theme/useTheme";
 import { createRayPath } from "../artwork/geometry/rays";
-import { RadialWash } from "../common/RadialWash";
+import { RadialGradientFill } from "../common/RadialGradientFill";
 
 const RADIUS = 500;
 const RAY_PATH = createRayPath(18, RADIUS);
@@ -14,7 +14,7 @@ export function RayBackdrop(): ReactElement {
   const gradientId = useId();
   return (
     <View aria-hidden style={styles.backdrop}>
-      <RadialWash color={gradients.brand[1]} ellipse={{ cx: 50, cy: 50, rx: 42, ry: 42 }} />
+      <RadialGradientFill color={gradients.brand[1]} ellipse={{ cx: 50, cy: 50, rx: 42, ry: 42 }} />
       <View style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%" viewBox={`${-RADIUS} ${-RADIUS} ${RADIUS * 2} ${RADIUS * 2}`}>
           <Defs>

@@ -12,7 +12,7 @@ import { Row } from "../common/Flex";
 import { StatusPill } from "../common/StatusPill";
 import { Touchable } from "../common/Touchable";
 
-const COLUMN_HEIGHT = 120;
+const MAX_BAR_HEIGHT = 120;
 
 interface MonthColumnsProps {
   /** Oldest first. */
@@ -27,7 +27,7 @@ export function MonthColumns({ summaries, selectedMonth, onSelect }: MonthColumn
   const maxMinor = Math.max(1, ...summaries.flatMap((summary) => [summary.incomeMinor, summary.spentMinor]));
 
   function renderBar(amountMinor: number, tone: Tone): ReactElement {
-    const height = (Math.max(amountMinor, 0) / maxMinor) * COLUMN_HEIGHT;
+    const height = (Math.max(amountMinor, 0) / maxMinor) * MAX_BAR_HEIGHT;
     return <View style={[styles.bar, { height, backgroundColor: CHART_COLORS[tone] }]} />;
   }
 
@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADII.tile,
   },
-  bars: { flexDirection: "row", alignItems: "flex-end", gap: 3, height: COLUMN_HEIGHT },
+  bars: { flexDirection: "row", alignItems: "flex-end", gap: 3, height: MAX_BAR_HEIGHT },
   bar: { width: 14, minHeight: 3, borderRadius: 5 },
 });

@@ -2,9 +2,9 @@ import type { BalancePoint } from "../../domain/transaction";
 
 export const CHART_HEIGHT = 124;
 
-/** Leaves room for the markers. */
+/** Keeps the markers inside the view box. */
 const CHART_PADDING = 8;
-/** The projection's share of the width, so that a distant goal does not squeeze out the history. */
+/** The projection's share of the width, so that a distant goal does not compress the history. */
 const PROJECTION_WIDTH_RATIO = 0.28;
 
 export interface ChartPoint extends BalancePoint {
@@ -18,7 +18,7 @@ export interface ChartGeometry {
   projection: ChartPoint[];
 }
 
-function placePoints(points: BalancePoint[], startX: number, endX: number, maxMinor: number): ChartPoint[] {
+function toChartPoints(points: BalancePoint[], startX: number, endX: number, maxMinor: number): ChartPoint[] {
   const timestamps = points.map((point) => Date.parse(point.date));
   const startTimestamp = Math.min(...timestamps);
   const duration = Math.max(...timestamps) - startTimestamp || 1;
@@ -38,8 +38,8 @@ export function computeChartGeometry(
   const endX = width - CHART_PADDING;
   const todayX = projection.length > 0 ? endX * (1 - PROJECTION_WIDTH_RATIO) : endX;
   return {
-    history: placePoints(history, 0, todayX, maxMinor),
-    projection: placePoints([...history.slice(-1), ...projection], todayX, endX, maxMinor),
+    history: toChartPoints(history, 0, todayX, maxMinor),
+    projection: toChartPoints([...history.slice(-1), ...projection], todayX, endX, maxMinor),
   };
 }
 

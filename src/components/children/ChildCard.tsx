@@ -88,15 +88,15 @@ export function ChildCard({ overview, onOpen, onAddAllowance, onRecord }: ChildC
 function GoalLine({ wishItem, child }: WishProgressProps): ReactElement {
   const { formatPercent } = useFormatter();
   const { hasLargeText } = useCompactLayout();
-  const isReady = isAffordable(wishItem, child.balanceMinor);
+  const isGoalAffordable = isAffordable(wishItem, child.balanceMinor);
   return (
     <Column gap="xs">
       <Row gap="sm" style={hasLargeText && styles.stackedGoal}>
         <AppText variant="caption" color="muted" numberOfLines={1} style={!hasLargeText && styles.goalTitle}>
           {wishItem.title}
         </AppText>
-        <AppText variant="captionStrong" color={isReady ? "mint" : "violet"}>
-          {isReady
+        <AppText variant="captionStrong" color={isGoalAffordable ? "mint" : "violet"}>
+          {isGoalAffordable
             ? "Ready to buy!"
             : formatPercent(roundToPercent(child.balanceMinor / wishItem.priceMinor))}
         </AppText>

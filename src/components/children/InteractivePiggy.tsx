@@ -17,7 +17,7 @@ const JUMP_ANIMATION: CSSAnimationProperties = {
   },
 };
 
-/** Jumps and laughs when tapped. */
+/** Plays `JUMP_ANIMATION` when pressed. */
 export function InteractivePiggy({ size }: { size: number }): ReactElement {
   const { haptics } = useAdapters();
   const isMotionReduced = useReducedMotion();

@@ -24,7 +24,7 @@ interface ChoreTilesProps {
 
 /** Picture tiles for the young view. A tile keeps its position when its chore is finished. */
 export function ChoreTiles({ groups, onFinish, onRevert }: ChoreTilesProps): ReactElement {
-  // A finished chore that has come round again would be a second, identical tile.
+  // A finished chore with a successor would duplicate the successor's tile.
   const finishedChores = groups.finished.filter((chore) => chore.successorDate === null);
   const chores = [...groups.available, ...finishedChores].sort((first, second) =>
     first.title.localeCompare(second.title),
@@ -57,7 +57,7 @@ function TileContent({ chore }: { chore: Chore }): ReactElement {
       <View>
         <ChorePicture icon={chore.icon} size={isNarrow ? 84 : 104} />
         {isFinished && (
-          <View style={styles.stamp}>
+          <View style={styles.statusIcon}>
             <IconTile icon="thumbs-up" tone="mint" />
           </View>
         )}
@@ -75,7 +75,7 @@ function TileContent({ chore }: { chore: Chore }): ReactElement {
   );
 }
 
-/** Looks like a button, but the whole tile is the touch target. */
+/** Styled as a button, but the whole tile is the touch target. */
 function FinishPrompt(): ReactElement {
   const { tones } = useTheme();
   return (
@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: "center" },
   title: { maxWidth: "100%" },
   reward: { flexShrink: 1 },
-  stamp: { position: "absolute", right: -SPACING.md, bottom: -SPACING.xs },
+  statusIcon: { position: "absolute", right: -SPACING.md, bottom: -SPACING.xs },
   prompt: {
     flexDirection: "row",
     flexWrap: "wrap",

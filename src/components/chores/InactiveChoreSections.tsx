@@ -17,7 +17,7 @@ interface InactiveChoreSectionsProps {
   onShowMore(): void;
 }
 
-/** The chores that need nothing today: upcoming, approved and declined. */
+/** The upcoming, rejected and approved chores. */
 export function InactiveChoreSections({
   groups,
   renderRow,

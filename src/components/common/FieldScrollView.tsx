@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactElement, type RefObject } from "react";
 import { Keyboard, Platform, ScrollView, TextInput, type ScrollViewProps } from "react-native";
 
-/** Room for one line of a hint or an error below the input. */
+/** The height of one line of a hint or an error below the input. */
 const INPUT_BOTTOM_MARGIN = 32;
 
 interface Viewport {

@@ -5,7 +5,7 @@ import { getGlowShadow, type Gradient } from "../../theme/colors";
 import { RADII, SPACING } from "../../theme/layout";
 import { useTheme } from "../../theme/useTheme";
 import { GradientFill } from "./GradientFill";
-import { RadialWash } from "./RadialWash";
+import { RadialGradientFill } from "./RadialGradientFill";
 import { Surface, type SurfaceProps } from "./Surface";
 
 const GLOW_ELLIPSE = { cx: 82, cy: 60, rx: 42, ry: 90 };
@@ -32,7 +32,7 @@ export function GradientCard({
     <Surface style={[styles.card, fillStyle, style]} {...surfaceProps}>
       <View style={styles.background}>
         <GradientFill gradient={gradient} />
-        <RadialWash color={colors.onGradient} opacity={0.18} ellipse={GLOW_ELLIPSE} />
+        <RadialGradientFill color={colors.onGradient} opacity={0.18} ellipse={GLOW_ELLIPSE} />
       </View>
       {children}
     </Surface>

@@ -10,26 +10,26 @@ const lastTouch = { controlId: "", x: 0, y: 0, timestamp: -Infinity };
 /** Returns whether this touch is the second half of a double tap that began on another control. */
 function recordTouch(controlId: string, { nativeEvent }: GestureResponderEvent): boolean {
   const touch = { controlId, x: nativeEvent.pageX, y: nativeEvent.pageY, timestamp: nativeEvent.timestamp };
-  const isStray =
+  const isSecondTap =
     controlId !== lastTouch.controlId &&
     touch.timestamp - lastTouch.timestamp < DOUBLE_TAP_INTERVAL_MS &&
     Math.hypot(touch.x - lastTouch.x, touch.y - lastTouch.y) < DOUBLE_TAP_RADIUS;
-  if (!isStray) Object.assign(lastTouch, touch);
-  return isStray;
+  if (!isSecondTap) Object.assign(lastTouch, touch);
+  return isSecondTap;
 }
 
 /** Ignores the second tap of a double tap whose first tap brought this control under the finger. */
 export function GuardedPressable({ onPress, ...pressableProps }: PressableProps): ReactElement {
   const controlId = useId();
-  const isStrayTap = useRef(false);
+  const isPressIgnored = useRef(false);
 
   function handlePressIn(event: GestureResponderEvent): void {
-    isStrayTap.current = recordTouch(controlId, event);
+    isPressIgnored.current = recordTouch(controlId, event);
   }
 
   function handlePress(event: GestureResponderEvent): void {
-    if (!isStrayTap.current) onPress?.(event);
-    isStrayTap.current = false;
+    if (!isPressIgnored.current) onPress?.(event);
+    isPressIgnored.current = false;
   }
 
   return <Pressable {...pressableProps} onPressIn={handlePressIn} onPress={handlePress} />;

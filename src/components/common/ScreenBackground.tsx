@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "../../theme/useTheme";
-import { RadialWash } from "./RadialWash";
+import { RadialGradientFill } from "./RadialGradientFill";
 
 const TOP_ELLIPSE = { cx: 100, cy: 0, rx: 95, ry: 42 };
 const SIDE_ELLIPSE = { cx: 0, cy: 62, rx: 70, ry: 36 };
@@ -11,8 +11,8 @@ export const ScreenBackground = memo(function ScreenBackground(): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
-      <RadialWash color={colors.topWash} ellipse={TOP_ELLIPSE} />
-      <RadialWash color={colors.sideWash} ellipse={SIDE_ELLIPSE} />
+      <RadialGradientFill color={colors.topTint} ellipse={TOP_ELLIPSE} />
+      <RadialGradientFill color={colors.sideTint} ellipse={SIDE_ELLIPSE} />
     </View>
   );
 });

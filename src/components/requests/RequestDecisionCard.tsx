@@ -42,7 +42,11 @@ export function RequestDecisionCard({
     <Card isActionable>
       <Row gap="sm" style={styles.header}>
         <Avatar child={child} size={30} />
-        <AppText variant="caption" color="muted" style={hasLargeText ? styles.fullLineByline : styles.byline}>
+        <AppText
+          variant="caption"
+          color="muted"
+          style={hasLargeText ? styles.fullWidthRequester : styles.requester}
+        >
           {`${child.name} asked · ${formatRelativeDate(toLocalDate(request.createdAt))}`}
         </AppText>
         <Button
@@ -74,7 +78,7 @@ export function RequestDecisionCard({
 
 const styles = StyleSheet.create({
   header: { flexWrap: "wrap", justifyContent: "flex-end", marginBottom: -SPACING.xs },
-  byline: { flex: 1 },
-  fullLineByline: { flexGrow: 1, flexBasis: "75%" },
+  requester: { flex: 1 },
+  fullWidthRequester: { flexGrow: 1, flexBasis: "75%" },
   amountButton: { marginRight: -SPACING.lg },
 });

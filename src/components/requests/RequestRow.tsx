@@ -16,7 +16,7 @@ interface RequestRowProps {
   amountMinor?: number;
 }
 
-/** A pending request, with what it would leave in the pot. */
+/** A pending request, with the balance after its approval. */
 export function RequestRow({
   pendingRequest,
   amountMinor = pendingRequest.request.amountMinor,

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import type { AgeView, Child } from "../../domain/child";
 import type { ActiveWish } from "../../services/wishes/wishQueries";
-import { CHILD_WORDING } from "../../text/ageViewLabels";
+import { CHILD_LABELS } from "../../text/ageViewLabels";
 import { Card } from "../common/Card";
 import { LinkRow } from "../common/LinkRow";
 import { WishSummary } from "./WishSummary";
@@ -14,9 +14,9 @@ interface GoalCardProps {
   onPress(): void;
 }
 
-/** The nearest goal, or an invitation to add one. */
+/** The nearest goal, or a prompt to add one. */
 export function GoalCard({ wishes: [wish], child, ageView, onPress }: GoalCardProps): ReactElement {
-  const { noGoalTitle, noGoalMessage } = CHILD_WORDING[ageView];
+  const { noGoalTitle, noGoalMessage } = CHILD_LABELS[ageView];
   if (!wish) {
     return (
       <Card isList>

@@ -5,7 +5,7 @@ import { isAffordable, isPriced } from "../../domain/wishItem";
 import { useCompactLayout } from "../../hooks/useCompactLayout";
 import { useFormatter } from "../../hooks/useFormatter";
 import type { ActiveWish } from "../../services/wishes/wishQueries";
-import { CHILD_WORDING } from "../../text/ageViewLabels";
+import { CHILD_LABELS } from "../../text/ageViewLabels";
 import { describeDueDateCount, describeRemainder } from "../../text/wishLabels";
 import { AppText } from "../common/AppText";
 import { Column, Row, SplitRow } from "../common/Flex";
@@ -53,7 +53,7 @@ function WishStatusLine({ wish, child, ageView }: Omit<WishSummaryProps, "pictur
   const formatter = useFormatter();
   const { wishItem, forecast, pendingRequest } = wish;
   const waitingPill = pendingRequest && (
-    <StatusPill label={CHILD_WORDING[ageView].waitingLabel} tone="gold" icon="hourglass" />
+    <StatusPill label={CHILD_LABELS[ageView].waitingLabel} tone="gold" icon="hourglass" />
   );
   if (!isPriced(wishItem)) {
     return waitingPill || <StatusPill label="Add the price" tone="violet" icon="pricetag" />;

@@ -40,7 +40,7 @@ function toFormValues({
   };
 }
 
-/** Starts with a picture and a colour that no sibling has. */
+/** Selects an `avatarIcon` and a `color` that no sibling has. */
 function createDefaultInput(siblings: Child[]): ChildInput {
   return {
     name: "",

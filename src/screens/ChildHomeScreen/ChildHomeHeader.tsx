@@ -11,7 +11,7 @@ import { useLogOut } from "../../hooks/useLogOut";
 import { useQuery } from "../../hooks/useQuery";
 import { hasChildPin } from "../../services/auth/pins";
 import type { ChildOverview } from "../../services/children/childQueries";
-import { CHILD_WORDING } from "../../text/ageViewLabels";
+import { CHILD_LABELS } from "../../text/ageViewLabels";
 
 export function ChildHomeHeader({ child, ageView }: ChildOverview): ReactElement {
   const logOut = useLogOut();
@@ -25,7 +25,7 @@ export function ChildHomeHeader({ child, ageView }: ChildOverview): ReactElement
   return (
     <>
       <TabHeader
-        title={CHILD_WORDING[ageView].formatGreeting(child.name)}
+        title={CHILD_LABELS[ageView].formatGreeting(child.name)}
         leading={!useCompactLayout().isNarrow && <Avatar child={child} size={50} />}
         trailing={buttons}
       />

@@ -1,8 +1,8 @@
 import type { ComponentType, ReactElement } from "react";
-import { AccountCard } from "../../components/children/AccountCard";
-import { CoinPileCard } from "../../components/children/CoinPileCard";
+import { StandardBalanceCard } from "../../components/children/StandardBalanceCard";
 import { PaymentCoinsCard } from "../../components/children/PaymentCoinsCard";
-import { PotCard } from "../../components/children/PotCard";
+import { TeenBalanceCard } from "../../components/children/TeenBalanceCard";
+import { YoungBalanceCard } from "../../components/children/YoungBalanceCard";
 import { AfterFirstPaint } from "../../components/common/AfterFirstPaint";
 import { Entrance } from "../../components/common/Entrance";
 import { Column } from "../../components/common/Flex";
@@ -20,7 +20,7 @@ import { HistorySection, MonthSection, RecentSection } from "./ledgerSections";
 /** Every view has the same information. They differ in order and in the balance card. */
 const SECTIONS_BY_AGE_VIEW: Record<AgeView, ComponentType<ChildOverview>[]> = {
   young: [
-    CoinPileCard,
+    YoungBalanceCard,
     GoalSection,
     ChoreTilesSection,
     ShortcutsSection,
@@ -28,8 +28,8 @@ const SECTIONS_BY_AGE_VIEW: Record<AgeView, ComponentType<ChildOverview>[]> = {
     HistorySection,
     MonthSection,
   ],
-  standard: [PotCard, GoalSection, ShortcutsSection, RecentSection, HistorySection, MonthSection],
-  teen: [AccountCard, HistorySection, MonthSection, GoalSection, ShortcutsSection, RecentSection],
+  standard: [StandardBalanceCard, GoalSection, ShortcutsSection, RecentSection, HistorySection, MonthSection],
+  teen: [TeenBalanceCard, HistorySection, MonthSection, GoalSection, ShortcutsSection, RecentSection],
 };
 
 const VISIBLE_SECTION_COUNT = 3;

@@ -15,7 +15,7 @@ import { useQuery } from "../../hooks/useQuery";
 import { useSavingsHistory } from "../../hooks/useSavingsHistory";
 import type { ChildOverview } from "../../services/children/childQueries";
 import { getMonthlySummary, getRecentEntries } from "../../services/ledger/ledgerQueries";
-import { CHILD_WORDING } from "../../text/ageViewLabels";
+import { CHILD_LABELS } from "../../text/ageViewLabels";
 
 export function RecentSection({ child, ageView }: ChildOverview): ReactElement {
   const { navigate } = useAppNavigation();
@@ -25,7 +25,7 @@ export function RecentSection({ child, ageView }: ChildOverview): ReactElement {
   return (
     <>
       <Section
-        title={CHILD_WORDING[ageView].recentTitle}
+        title={CHILD_LABELS[ageView].recentTitle}
         action={{ label: "See all", onPress: () => navigate("Ledger", { childId: child.id }) }}
         isList
       >
@@ -43,7 +43,7 @@ export function HistorySection({ child, ageView }: ChildOverview): ReactElement 
   if (history.points.length === 0) return null;
   return (
     <>
-      <SectionHeader title={CHILD_WORDING[ageView].historyTitle} />
+      <SectionHeader title={CHILD_LABELS[ageView].historyTitle} />
       <Card>
         <SavingsHistoryView history={history} childColor={child.color} />
       </Card>

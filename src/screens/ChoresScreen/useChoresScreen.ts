@@ -28,7 +28,7 @@ export function useChoresScreen(): ChoresScreenState {
   const { navigate } = useAppNavigation();
   const children = useQuery(getChildren);
   const [selectedChildId, setFilterChildId] = useState<string | null>(null);
-  // The selected child can have been deleted since.
+  // selectedChildId can refer to a deleted child.
   const filterChild =
     children.length === 1 ? children[0] : children.find((child) => child.id === selectedChildId);
   const filterChildId = filterChild?.id ?? null;

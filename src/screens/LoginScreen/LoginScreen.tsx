@@ -28,9 +28,9 @@ export function LoginScreen(): ReactElement {
           </Grid>
         </Entrance>
       </Column>
-      <Row gap="sm" style={styles.assurance}>
+      <Row gap="sm" style={styles.privacyNote}>
         <Icon name="shield-checkmark" size={16} color="muted" />
-        <AppText variant="caption" color="muted" style={styles.assuranceText}>
+        <AppText variant="caption" color="muted" style={styles.privacyNoteText}>
           Everything stays on this phone
         </AppText>
       </Row>
@@ -40,6 +40,6 @@ export function LoginScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   picker: { flexGrow: 1, justifyContent: "center" },
-  assurance: { justifyContent: "center" },
-  assuranceText: { flexShrink: 1 },
+  privacyNote: { justifyContent: "center" },
+  privacyNoteText: { flexShrink: 1 },
 });

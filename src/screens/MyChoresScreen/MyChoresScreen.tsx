@@ -16,7 +16,7 @@ import { useOwnChores } from "../../hooks/useOwnChores";
 import { useQuery } from "../../hooks/useQuery";
 import type { ScreenProps } from "../../navigation/routes";
 import { getChildOverview } from "../../services/children/childQueries";
-import { CHILD_WORDING } from "../../text/ageViewLabels";
+import { CHILD_LABELS } from "../../text/ageViewLabels";
 import { describeChoreDate, describeReward } from "../../text/choreLabels";
 
 export function MyChoresScreen({ route }: ScreenProps<"MyChores">): ReactElement {
@@ -66,7 +66,7 @@ export function MyChoresScreen({ route }: ScreenProps<"MyChores">): ReactElement
           {groups.available.map(renderAvailableRow)}
         </Section>
       )}
-      <Section title={CHILD_WORDING[ageView].waitingLabel} isList>
+      <Section title={CHILD_LABELS[ageView].waitingLabel} isList>
         {groups.finished
           .filter((chore) => ageView !== "young" || chore.successorDate !== null)
           .map(renderFinishedRow)}

@@ -28,18 +28,18 @@ export function FuturePaymentsBanner({ onRemoved }: { onRemoved(): void }): Reac
   if (futurePayments.length === 0) return null;
 
   const paymentCount = futurePayments.reduce((count, payments) => count + payments.transactionCount, 0);
-  const problem = `Your clock was wrong: ${pluralize("payment", paymentCount, true)} arrived ahead of time.`;
-  const spent = futurePayments.find((payments) => payments.spentMinor > 0);
-  if (spent) {
-    const obstacle = `We can't remove anything, because ${spent.child.name} has already spent ${formatMoney(spent.spentMinor)} of that money. Undo the spending or add the money back first.`;
-    return <Banner tone="gold" icon="time" text={`${problem} ${obstacle}`} />;
+  const summaryText = `Your clock was wrong: ${pluralize("payment", paymentCount, true)} arrived ahead of time.`;
+  const spentPayments = futurePayments.find((payments) => payments.spentMinor > 0);
+  if (spentPayments) {
+    const refusalText = `We can't remove anything, because ${spentPayments.child.name} has already spent ${formatMoney(spentPayments.spentMinor)} of that money. Undo the spending or add the money back first.`;
+    return <Banner tone="gold" icon="time" text={`${summaryText} ${refusalText}`} />;
   }
   return (
     <>
       <Banner
         tone="gold"
         icon="time"
-        text={problem}
+        text={summaryText}
         action={{ label: "Put it right", onPress: confirmation.openSheet }}
       />
       {confirmation.isOpen && (

@@ -15,7 +15,7 @@ import type { ScreenProps } from "../../navigation/routes";
 import { getChildOverview } from "../../services/children/childQueries";
 import { cancelSpendRequest } from "../../services/requests/requestCommands";
 import { getChildRequests, type PendingRequest } from "../../services/requests/requestQueries";
-import { CHILD_WORDING } from "../../text/ageViewLabels";
+import { CHILD_LABELS } from "../../text/ageViewLabels";
 
 export function RequestsScreen({ route }: ScreenProps<"Requests">): ReactElement {
   const { childId } = route.params;
@@ -48,7 +48,7 @@ export function RequestsScreen({ route }: ScreenProps<"Requests">): ReactElement
 
   return (
     <Screen header={<BackHeader title="My requests" />}>
-      <Section title={CHILD_WORDING[ageView].waitingLabel}>{pending.map(renderPendingRequest)}</Section>
+      <Section title={CHILD_LABELS[ageView].waitingLabel}>{pending.map(renderPendingRequest)}</Section>
       <Section title="Earlier" isList>
         {decided.map((request) => (
           <DecidedRequestRow key={request.id} request={request} />

@@ -32,7 +32,7 @@ export function useReminderSettings(): ReminderSettingsState {
   });
   const systemSettings = useCommand(({ adapters }) => adapters.notifier.openSystemSettings());
 
-  // Unreadable settings appear as switched off, and the attempt to switch one on reports the failure.
+  // Unreadable settings appear as disabled, and the attempt to enable one reports the failure.
   useEffect(() => {
     getReminderSettings(context).then(setSettings, () => setSettings(DEFAULT_REMINDER_SETTINGS));
   }, [context]);

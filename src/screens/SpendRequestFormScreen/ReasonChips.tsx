@@ -18,7 +18,7 @@ const REASON_OPTIONS = REASONS.map(({ label, icon, tone }) => ({
   leading: <IconTile icon={icon} tone={tone} size={40} />,
 }));
 
-/** Lets a child who cannot write give a reason. */
+/** Preset values of `reason`, for a child who cannot type. */
 export function ReasonChips({
   reason,
   onSelect,

@@ -10,7 +10,7 @@ interface ChildScopedHeaderProps {
   trailing?: ReactNode;
 }
 
-/** Tells a parent whose records the screen shows. */
+/** In a parent session, prefixes `title` with the child's name. */
 export function ChildScopedHeader({ childId, title, trailing }: ChildScopedHeaderProps): ReactElement {
   const { child } = useQuery(getChildOverview, childId);
   return (

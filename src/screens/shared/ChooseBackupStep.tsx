@@ -12,7 +12,7 @@ import { BackHeader } from "../../navigation/BackHeader";
 import { readBackupFile } from "../../services/backup/restoreBackup";
 
 interface ChooseBackupStepProps {
-  /** Whether the phone holds a household that the backup would replace. */
+  /** Whether the database holds a household that the backup would replace. */
   isReplacing: boolean;
   onConfirm(backup: Backup): void;
 }

@@ -91,7 +91,7 @@ export function resumeSession(context: ServiceContext): Session | null {
     return null;
   }
   try {
-    // Each deadline is used once: setting the clock back cannot revive an expired session.
+    // Each deadline is used once: setting the clock back cannot resume an expired session.
     writeStoredSession(secureStorage, { ...storedSession, expiresAt: null });
   } catch {
     return null;

@@ -14,7 +14,7 @@ import { assertParent } from "../auth/authorization";
 import { reauthenticateParent } from "../auth/pins";
 import { getTimestamp, getToday, type ServiceContext } from "../context";
 
-/** Leaves out a referenced file that is missing, so that a lost image does not block the backup. */
+/** Omits a referenced file that is missing, so that a lost image does not block the backup. */
 async function readImages(context: ServiceContext): Promise<BackupImage[]> {
   const { imageStorage } = context.adapters;
   const storedNames = new Set(imageStorage.listFileNames());

@@ -37,7 +37,7 @@ export function createSuccessor(context: ServiceContext, chore: Chore): void {
   updateChore(context.database, chore.id, { successorDate });
 }
 
-/** A repeating chore returns on time even while its last occurrence waits for a parent. */
+/** Creates the successor of each finished, undecided chore whose next occurrence is due. */
 export function createDueSuccessors(context: ServiceContext): void {
   for (const chore of listUndecidedChores(context.database, "finished", null)) {
     const successorDate = getNextOccurrenceDate(chore);
@@ -45,7 +45,7 @@ export function createDueSuccessors(context: ServiceContext): void {
   }
 }
 
-/** Makes the open chores that were scheduled under a wrong clock available today. */
+/** Makes the open chores that were scheduled under an incorrect clock available today. */
 export function rescheduleFutureChores(context: ServiceContext): void {
   const today = getToday(context);
   for (const chore of listUndecidedChores(context.database, "open", null)) {

@@ -34,7 +34,7 @@ function appendPayment(
 ): void {
   const { source, rule, dueDate } = payment;
   const sourceId = `${source === "allowance" ? rule.id : rule.childId}:${dueDate}`;
-  // A wrong-clock repair moves lastPaidDate back, possibly past a date that has been paid.
+  // deleteFutureTransactions moves lastPaidDate back, possibly past a date that has been paid.
   if (amountMinor === 0 || hasTransactionForSource(context.database, source, sourceId)) return;
   const transaction = { childId: rule.childId, amountMinor, category: source, note, source, sourceId };
   appendTransaction(context, transaction, toDate(dueDate).getTime());

@@ -24,7 +24,7 @@ interface FuturePayments {
   spentMinor: number;
 }
 
-/** A flight west can put a correct payment one day ahead, so only later dates indicate a wrong clock. */
+/** After a time zone change a valid payment can be dated tomorrow. Only later dates indicate an incorrect clock. */
 function getLastPlausibleDate(context: ServiceContext): LocalDate {
   return shiftDate(getToday(context), 1);
 }
@@ -47,7 +47,7 @@ export function getFuturePayments(context: ServiceContext): FuturePayments[] {
     .filter((payments) => payments.transactionCount > 0);
 }
 
-/** A badge unlocked under the wrong clock stays only if it is also earned today. */
+/** A badge unlocked under the incorrect clock stays only if it is also earned today. */
 function reassessFutureBadges(context: ServiceContext, childId: string): void {
   const firstImplausibleDate = shiftDate(getLastPlausibleDate(context), 1);
   deleteBadgeUnlocksSince(context.database, childId, toDate(firstImplausibleDate).getTime());
@@ -74,8 +74,8 @@ function resumeRulesFromToday(context: ServiceContext, childId: string): void {
 }
 
 /**
- * Zero interest advances `lastPaidDate` without a transaction, so a wrong clock can suspend interest and leave no
- * future payment to reveal it. The caller holds a database transaction.
+ * Zero interest advances `lastPaidDate` without a transaction, so an incorrect clock can suspend interest and
+ * leave no future payment to reveal it. The caller holds a database transaction.
  */
 export function resumeSuspendedInterest(context: ServiceContext, childId: string): void {
   const { database } = context;

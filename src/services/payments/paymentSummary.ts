@@ -30,7 +30,7 @@ function summarizePayments(
   };
 }
 
-/** The automatic payments that the session's user has not been told about. */
+/** The automatic payments after the `seenSequence` of the session's user. */
 export function findUnseenPayments(context: ServiceContext): PaymentSummary | null {
   const { database, session } = context;
   assertLoggedIn(session);

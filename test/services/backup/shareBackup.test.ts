@@ -60,7 +60,7 @@ it("holds no PIN hash, recovery hash, salt or session", async () => {
   expect(text).not.toMatch(/hash|salt|session|keepLoggedIn/i);
 });
 
-it("leaves out an image whose file is missing", async () => {
+it("excludes an image whose file is missing", async () => {
   const context = await createParentContext();
   insertChild(context, { avatarUri: "missing.webp" });
 

@@ -23,7 +23,7 @@ beforeEach(async () => {
   childContext = createChildContext(context, childId);
 });
 
-it("puts a finished chore in the Inbox without paying", () => {
+it("lists a finished chore in the Inbox without paying", () => {
   const choreId = insertChore(context, { childId });
 
   finishChore(childContext, choreId);

@@ -79,7 +79,7 @@ it("keeps the payment and the successor of a removed approved chore", () => {
   expect(getTransactions(context, childId)).toMatchObject([{ amountMinor: 100 }]);
 });
 
-describe("a daily chore finished on Thursday and still waiting on Saturday", () => {
+describe("a daily chore finished on Thursday and still undecided on Saturday", () => {
   let choreId: string;
 
   beforeEach(() => {

@@ -24,7 +24,7 @@ describe.each(FAILABLE_ADAPTER_NAMES)("a failing %s", (adapterName) => {
     await expect(logInAsParent(context, "9999", false)).rejects.toMatchObject({ code: "incorrect_pin" });
   });
 
-  it("does not revive a parent session that was ended during the failure", async () => {
+  it("does not resume a parent session that was ended during the failure", async () => {
     const context = await createParentContext();
     await logInAsParent(context, PARENT_PIN, true);
     context.adapters[adapterName].isFailing = true;

@@ -94,7 +94,7 @@ it("previews each balance before and after", () => {
   });
 });
 
-it("approves a pending request that the change has put above the entry limit", async () => {
+it("approves a pending request that the change has rescaled above the entry limit", async () => {
   await changeCurrency(context, PARENT_PIN, "VND");
   insertTransaction(context, { childId, amountMinor: 200_000 });
   const requestId = insertSpendRequest(context, { childId, amountMinor: 200_000 });

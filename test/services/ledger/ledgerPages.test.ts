@@ -42,7 +42,7 @@ it("orders by date, then insertion order, newest first", () => {
   ]);
 });
 
-it("leaves out a sibling's entries", () => {
+it("excludes a sibling's entries", () => {
   insertTransaction(context, { childId, amountMinor: 500 });
   insertChild(context, { name: "Leo", balanceMinor: 900 });
 

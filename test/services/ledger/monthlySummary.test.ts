@@ -33,7 +33,7 @@ it("sums income by category, spending and the share saved", () => {
   });
 });
 
-it("leaves out a reversed transaction and its reversal in a later month", () => {
+it("excludes a reversed transaction and its reversal in a later month", () => {
   const transactionId = insertTransaction(context, { childId, amountMinor: 5000 });
   context.adapters.clock.setDate("2027-02-01");
 

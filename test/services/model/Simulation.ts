@@ -65,7 +65,7 @@ export class Simulation {
     if (name === "advanceClock") this.shiftClock(input.dayOffset);
     else if (name === "rewindClock") this.shiftClock(-input.dayOffset);
     else if (name === "restartApp") await this.restartDevice();
-    else if (name === "restartUnderWrongClock") await this.restartUnderWrongClock(input.dayOffset);
+    else if (name === "restartWithClockAhead") await this.restartWithClockAhead(input.dayOffset);
     else return this.runCommand(name, input);
     return null;
   }
@@ -81,7 +81,7 @@ export class Simulation {
     this.context.adapters.clock.setDate(shiftDate(getToday(this.context), dayCount));
   }
 
-  private async restartUnderWrongClock(dayCount: number): Promise<void> {
+  private async restartWithClockAhead(dayCount: number): Promise<void> {
     this.shiftClock(dayCount);
     await this.restartDevice();
     this.shiftClock(-dayCount);

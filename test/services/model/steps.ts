@@ -3,7 +3,7 @@ import { commandInputArbitrary, type CommandInput } from "./commandInput";
 import { COMMAND_NAMES, type CommandName } from "./commands/allCommands";
 import { SETUP_COMMANDS } from "./commands/householdCommands";
 
-const DEVICE_EVENTS = ["advanceClock", "rewindClock", "restartApp", "restartUnderWrongClock"] as const;
+const DEVICE_EVENTS = ["advanceClock", "rewindClock", "restartApp", "restartWithClockAhead"] as const;
 
 export type StepName = CommandName | (typeof DEVICE_EVENTS)[number];
 
@@ -19,7 +19,7 @@ const WEIGHTS: Partial<Record<StepName, number>> = {
   advanceClock: 50,
   rewindClock: 15,
   restartApp: 25,
-  restartUnderWrongClock: 15,
+  restartWithClockAhead: 15,
   runCatchUp: 25,
   deleteFutureTransactions: 25,
   changeCurrency: 15,

@@ -121,7 +121,7 @@ describe("setAllowanceRuleActive", () => {
     expect(getTransactionDates(context, childId)).toEqual(["2027-01-04", "2027-02-15"]);
   });
 
-  it("pays once when the rule is switched off and on again on a due date", () => {
+  it("pays once when the rule is deactivated and reactivated on a due date", () => {
     const ruleId = createAllowanceRule(context, buildAllowanceTerms({ childId, weekday: 5 }));
 
     setAllowanceRuleActive(context, ruleId, false);

@@ -8,14 +8,14 @@ import { runCatchUpOn } from "../../support/runCatchUpOn";
 const TERMS = { rateBasisPoints: 200, capMinor: null };
 
 /** A child who holds `balanceMinor` from 2027-04-01. */
-async function createSaver(balanceMinor: number) {
+async function createChildWithBalance(balanceMinor: number) {
   const context = await createParentContext();
   context.adapters.clock.setDate("2027-04-01");
   return { context, childId: insertChild(context, { balanceMinor }) };
 }
 
 it("reports interest that is dated after tomorrow", async () => {
-  const { context, childId } = await createSaver(10_000);
+  const { context, childId } = await createChildWithBalance(10_000);
   saveInterestRule(context, childId, TERMS);
   runCatchUpOn(context, "2027-06-01");
 
@@ -24,8 +24,8 @@ it("reports interest that is dated after tomorrow", async () => {
   expect(getFuturePayments(context)).toMatchObject([{ transactionCount: 2, amountMinor: 404 }]);
 });
 
-it("recalculates removed interest from the balances that the month really had", async () => {
-  const { context, childId } = await createSaver(10_000);
+it("recalculates removed interest from the month's actual balances", async () => {
+  const { context, childId } = await createChildWithBalance(10_000);
   saveInterestRule(context, childId, TERMS);
   runCatchUpOn(context, "2027-06-01");
   runCatchUpOn(context, "2027-04-16");
@@ -37,8 +37,8 @@ it("recalculates removed interest from the balances that the month really had", 
   expect(getBalanceMinor(context, childId)).toBe(20_300);
 });
 
-it("accrues from the day of the repair when interest was switched on under the wrong clock", async () => {
-  const { context, childId } = await createSaver(10_000);
+it("accrues from the day of the repair when interest was enabled under the incorrect clock", async () => {
+  const { context, childId } = await createChildWithBalance(10_000);
   runCatchUpOn(context, "2028-04-01");
   saveInterestRule(context, childId, TERMS);
   runCatchUpOn(context, "2028-05-01");
@@ -50,8 +50,8 @@ it("accrues from the day of the repair when interest was switched on under the w
   expect(getBalanceMinor(context, childId)).toBe(10_100);
 });
 
-it("resumes without a repair when the wrong clock paid nothing on a zero balance", async () => {
-  const { context, childId } = await createSaver(0);
+it("resumes without a repair when the incorrect clock paid nothing on a zero balance", async () => {
+  const { context, childId } = await createChildWithBalance(0);
   saveInterestRule(context, childId, TERMS);
   runCatchUpOn(context, "2029-04-01");
 
@@ -63,7 +63,7 @@ it("resumes without a repair when the wrong clock paid nothing on a zero balance
 });
 
 it("pays nothing again when the clock is set back and then corrected", async () => {
-  const { context, childId } = await createSaver(10_000);
+  const { context, childId } = await createChildWithBalance(10_000);
   saveInterestRule(context, childId, TERMS);
   runCatchUpOn(context, "2027-06-01");
   const expectedTransactions = getTransactions(context, childId);

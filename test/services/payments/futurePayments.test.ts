@@ -18,7 +18,7 @@ import { dumpDatabase, getBalanceMinor, getTransactionDates, getTransactions } f
 import { runCatchUpOn } from "../../support/runCatchUpOn";
 
 /** A Monday rule of 200 has paid 11, 18 and 25 January under a clock that shows 2027-01-26. */
-async function payUnderWrongClock() {
+async function createFuturePayments() {
   const context = await createParentContext();
   const childId = insertChild(context);
   const ruleId = insertAllowanceRule(context, { childId });
@@ -31,7 +31,7 @@ it.each([
   ["2027-01-10", [{ transactionCount: 2, amountMinor: 400, spentMinor: 0 }]],
   ["2027-01-24", []],
 ])("on %s reports only the payments dated after tomorrow", async (today, expectedPayments) => {
-  const { context } = await payUnderWrongClock();
+  const { context } = await createFuturePayments();
 
   runCatchUpOn(context, today);
 
@@ -39,7 +39,7 @@ it.each([
 });
 
 it("removes the future payments and keeps manual entries", async () => {
-  const { context, childId } = await payUnderWrongClock();
+  const { context, childId } = await createFuturePayments();
   insertTransaction(context, { childId, amountMinor: 50 });
   runCatchUpOn(context, "2027-01-08");
 
@@ -52,7 +52,7 @@ it("removes the future payments and keeps manual entries", async () => {
 it.each(["2027-01-08", "2027-01-10", "2027-01-11", "2027-01-12"])(
   "pays each due date once after a repair on %s",
   async (repairDate) => {
-    const { context, childId } = await payUnderWrongClock();
+    const { context, childId } = await createFuturePayments();
     runCatchUpOn(context, repairDate);
 
     deleteFutureTransactions(context);
@@ -62,8 +62,8 @@ it.each(["2027-01-08", "2027-01-10", "2027-01-11", "2027-01-12"])(
   },
 );
 
-it("resumes a rule that was edited under the wrong clock", async () => {
-  const { context, childId, ruleId } = await payUnderWrongClock();
+it("resumes a rule that was edited under the incorrect clock", async () => {
+  const { context, childId, ruleId } = await createFuturePayments();
   editAllowanceRule(context, ruleId, buildAllowanceTerms({ childId, amountMinor: 300 }));
   runCatchUpOn(context, "2027-01-08");
 
@@ -73,8 +73,8 @@ it("resumes a rule that was edited under the wrong clock", async () => {
   expect(getTransactions(context, childId)).toMatchObject([{ date: "2027-01-11", amountMinor: 300 }]);
 });
 
-it("makes a chore that was scheduled under the wrong clock available today", async () => {
-  const { context, childId } = await payUnderWrongClock();
+it("makes a chore that was scheduled under the incorrect clock available today", async () => {
+  const { context, childId } = await createFuturePayments();
   markChoreDone(context, insertChore(context, { childId, repeat: "daily" }));
   runCatchUpOn(context, "2027-01-08");
 
@@ -84,7 +84,7 @@ it("makes a chore that was scheduled under the wrong clock available today", asy
 });
 
 it("reports how much of the future payments has been spent", async () => {
-  const { context, childId } = await payUnderWrongClock();
+  const { context, childId } = await createFuturePayments();
   insertTransaction(context, { childId, amountMinor: -150 });
 
   runCatchUpOn(context, "2027-01-08");
@@ -93,7 +93,7 @@ it("reports how much of the future payments has been spent", async () => {
 });
 
 it("refuses the repair, and changes nothing, when the money has been spent", async () => {
-  const { context, childId } = await payUnderWrongClock();
+  const { context, childId } = await createFuturePayments();
   insertTransaction(context, { childId, amountMinor: -1 });
   runCatchUpOn(context, "2027-01-08");
   const expectedDump = dumpDatabase(context);
@@ -104,7 +104,7 @@ it("refuses the repair, and changes nothing, when the money has been spent", asy
 });
 
 it("allows the repair once a deposit covers what was spent", async () => {
-  const { context, childId } = await payUnderWrongClock();
+  const { context, childId } = await createFuturePayments();
   insertTransaction(context, { childId, amountMinor: -150 });
   runCatchUpOn(context, "2027-01-08");
   insertTransaction(context, { childId, amountMinor: 150 });
@@ -115,7 +115,7 @@ it("allows the repair once a deposit covers what was spent", async () => {
 });
 
 it("removes a reversed payment together with its reversal", async () => {
-  const { context, childId } = await payUnderWrongClock();
+  const { context, childId } = await createFuturePayments();
   runCatchUpOn(context, "2027-01-08");
   reverseTransaction(context, getTransactions(context, childId)[0]!.id);
 
@@ -125,7 +125,7 @@ it("removes a reversed payment together with its reversal", async () => {
 });
 
 it("does not pay again a payment of today that was reversed", async () => {
-  const { context, childId } = await payUnderWrongClock();
+  const { context, childId } = await createFuturePayments();
   runCatchUpOn(context, "2027-01-11");
   reverseTransaction(context, getTransactions(context, childId)[0]!.id);
 

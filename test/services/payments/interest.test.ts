@@ -20,7 +20,7 @@ function getInterestPayments() {
   return getTransactions(context, childId).filter((transaction) => transaction.source === "interest");
 }
 
-it("is off by default", () => {
+it("is disabled by default", () => {
   runCatchUpOn(context, "2027-06-01");
 
   expect(getInterestPayments()).toEqual([]);
@@ -46,7 +46,7 @@ it("pays nothing before the 1st", () => {
   expect(getInterestPayments()).toEqual([]);
 });
 
-it("counts the days before it was switched on as zero", () => {
+it("counts the days before it was enabled as zero", () => {
   runCatchUpOn(context, "2027-04-16");
   saveInterestRule(context, childId, TWO_PERCENT);
 
@@ -82,7 +82,7 @@ it("keeps the accrued days when the rate changes", () => {
   expect(getInterestPayments()).toMatchObject([{ amountMinor: 500 }]);
 });
 
-it("pays what is due, and nothing later, when it is switched off", () => {
+it("pays what is due, and nothing later, when it is disabled", () => {
   saveInterestRule(context, childId, TWO_PERCENT);
   context.adapters.clock.setDate("2027-05-10");
 

@@ -16,7 +16,7 @@ beforeEach(async () => {
   childContext = createChildContext(context, childId);
 });
 
-it("leaves out manual deposits and chore payments", () => {
+it("excludes manual deposits and chore payments", () => {
   insertTransaction(context, { childId, category: "allowance" });
   markChoreDone(context, insertChore(context, { childId }));
 

@@ -15,7 +15,7 @@ beforeEach(async () => {
   childId = insertChild(context, { balanceMinor: 1000 });
 });
 
-it("lets a parent buy a wish item at its price", () => {
+it("allows a parent to buy a wish item at its price", () => {
   const wishItemId = insertWishItem(context, { childId, priceMinor: 600 });
 
   buyWishItem(context, wishItemId);

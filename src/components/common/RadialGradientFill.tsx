@@ -2,7 +2,7 @@ import { useId, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Defs, Ellipse, RadialGradient, Stop } from "react-native-svg";
 
-interface RadialWashProps {
+interface RadialGradientFillProps {
   color: string;
   opacity?: number;
   /** The centre and radii, in percent of the parent's width and height. */
@@ -10,7 +10,7 @@ interface RadialWashProps {
 }
 
 /** An ellipse behind its siblings that fades from `color` to transparent. */
-export function RadialWash({ color, opacity = 1, ellipse }: RadialWashProps): ReactElement {
+export function RadialGradientFill({ color, opacity = 1, ellipse }: RadialGradientFillProps): ReactElement {
   // Hidden screens stay mounted, so a shared id could resolve to a gradient that is not rendered.
   const gradientId = useId();
   return (

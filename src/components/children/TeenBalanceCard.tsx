@@ -12,7 +12,7 @@ import { SplitRow } from "../common/Flex";
 import { GradientCard } from "../common/GradientCard";
 
 /** The balance card of the teen view, shaped like a bank card. */
-export function AccountCard({ child, nextPayment }: ChildOverview): ReactElement {
+export function TeenBalanceCard({ child, nextPayment }: ChildOverview): ReactElement {
   const formatter = useFormatter();
   const { colors } = useTheme();
   return (

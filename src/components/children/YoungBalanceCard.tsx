@@ -16,7 +16,7 @@ import { Icon } from "../common/Icon";
 import { InteractivePiggy } from "./InteractivePiggy";
 
 /** The balance card of the young view. */
-export function CoinPileCard({ child, nextPayment }: ChildOverview): ReactElement {
+export function YoungBalanceCard({ child, nextPayment }: ChildOverview): ReactElement {
   const { currency, formatMoney, today } = useFormatter();
   const size = useCompactLayout().isNarrow ? 116 : 148;
   const coinCount = Math.ceil(child.balanceMinor / getCoinMinor(currency.fractionDigits));

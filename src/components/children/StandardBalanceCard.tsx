@@ -14,7 +14,7 @@ import { StatusPill } from "../common/StatusPill";
 import { InteractivePiggy } from "./InteractivePiggy";
 
 /** The balance card of the standard view. */
-export function PotCard({ child, nextPayment }: ChildOverview): ReactElement {
+export function StandardBalanceCard({ child, nextPayment }: ChildOverview): ReactElement {
   const { formatMoney, today } = useFormatter();
   const { isNarrow } = useCompactLayout();
 

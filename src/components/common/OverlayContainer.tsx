@@ -2,7 +2,13 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 /** Hides `children` from screen readers while the full-screen `overlay` is present. */
-export function Coverable({ children, overlay }: { children: ReactNode; overlay: ReactNode }): ReactElement {
+export function OverlayContainer({
+  children,
+  overlay,
+}: {
+  children: ReactNode;
+  overlay: ReactNode;
+}): ReactElement {
   return (
     <>
       {/* Without collapsable, a change of aria-hidden would move the native views to another parent. */}
