@@ -159,13 +159,21 @@ describe("the 10 s timeout", () => {
     await expect(page).rejects.toThrow("timeout of 10000 ms exceeded");
   });
 
-  it("accepts a body that ends just in time, and clears its timer", async () => {
+  it("accepts a body that ends 1 ms before the timeout", async () => {
     const { page, response } = await startSlowDownload();
 
     jest.advanceTimersByTime(9_999);
     response.end("Robot</title>");
 
     expect((await page).html).toBe("<title>Robot</title>");
+  });
+
+  it("is cleared when the body ends", async () => {
+    const { page, response } = await startSlowDownload();
+
+    response.end();
+    await page;
+
     expect(jest.getTimerCount()).toBe(0);
   });
 });

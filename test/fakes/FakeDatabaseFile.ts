@@ -2,7 +2,7 @@ import { SqlJsDatabaseFile } from "../../dev/database/SqlJsDatabaseFile";
 import type { Database, DatabaseFile } from "../../src/adapters/Database";
 import { FailableFake } from "./FailableFake";
 
-/** `isFailing` affects opening and deleting. To make writes fail, run `PRAGMA query_only = ON`. */
+/** `isFailing` affects opening and deleting. To make writes fail, call `setDatabaseReadOnly`. */
 export class FakeDatabaseFile extends FailableFake implements DatabaseFile {
   private readonly file = new SqlJsDatabaseFile();
 

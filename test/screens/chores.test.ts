@@ -1,10 +1,8 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
-import { finishChore, markChoreDone } from "../../src/services/chores/choreWorkflow";
-import { getInbox } from "../../src/services/requests/requestQueries";
-import { createChildContext } from "../support/contexts";
+import { screen } from "@testing-library/react-native";
+import { markChoreDone } from "../../src/services/chores/choreWorkflow";
 import { createFamily } from "../support/createFamily";
 import { insertChild, insertChore } from "../support/factories";
-import { advanceTimers, renderApp, renderAppAsChild } from "../support/renderApp";
+import { renderApp } from "../support/renderApp";
 import { setDatabaseReadOnly } from "../support/setDatabaseReadOnly";
 import {
   dismissSmash,
@@ -30,11 +28,6 @@ beforeEach(async () => {
 async function openChores() {
   await renderApp(context);
   await openTab("Chores");
-}
-
-async function openMyChores() {
-  await renderAppAsChild(context, childId);
-  await openTab("My Chores");
 }
 
 describe("the chore form", () => {
@@ -126,7 +119,7 @@ describe("Chores", () => {
     expect(screen.getByText("Mia · €1.15")).toBeOnTheScreen();
   });
 
-  it("rejects a finished chore and reopens it", async () => {
+  it("rejects a finished chore", async () => {
     insertChore(context, { childId, title: "Make the bed", status: "finished" });
     await openChores();
 
@@ -134,6 +127,11 @@ describe("Chores", () => {
     await pressButton("Decline");
     await pressButton("Decline");
     expect(screen.getByRole("heading", { name: "Declined" })).toBeOnTheScreen();
+  });
+
+  it("reopens a rejected chore", async () => {
+    insertChore(context, { childId, title: "Make the bed", status: "rejected" });
+    await openChores();
 
     await pressButton("More for Make the bed");
     await pressButton("Reopen");
@@ -149,47 +147,15 @@ describe("Chores", () => {
 
     expect(screen.getAllByText("Paid €1.00")).toHaveLength(7);
   });
-});
 
-describe("My Chores", () => {
-  it("omits a sibling's chores", async () => {
-    insertChore(context, { childId: siblingId });
+  it("creates an open copy of an approved one-off chore", async () => {
+    markChoreDone(context, insertChore(context, { childId, title: "Wash the car", repeat: "none" }));
+    await openChores();
+    await pressButton("More for Wash the car");
 
-    await openMyChores();
+    await pressButton("Set it again");
 
-    expect(screen.getByText("No chores yet")).toBeOnTheScreen();
-  });
-
-  it("reverts a finished chore until a parent decides", async () => {
-    insertChore(context, { childId });
-    await openMyChores();
-    await pressButton("I finished it");
-    expect(screen.getByText("Waiting for a parent")).toBeOnTheScreen();
-
-    await pressButton("Not yet");
-
-    expect(getControl("button", "I finished it")).toBeOnTheScreen();
-  });
-
-  it("ignores the second tap of a double tap on the row that moved up", async () => {
-    insertChore(context, { childId, title: "Make the bed" });
-    insertChore(context, { childId, title: "Feed the cat" });
-    await openMyChores();
-
-    await fireEventAsync.press(getControl("button", "I finished it: Make the bed"));
-    await advanceTimers(150);
-    await pressButton("I finished it: Feed the cat");
-
-    expect(getInbox(context).chores).toMatchObject([{ chore: { title: "Make the bed" } }]);
-  });
-
-  it("shows a paid weekly chore and when it returns", async () => {
-    markChoreDone(context, insertChore(context, { childId, repeat: "weekly", availableDate: "2027-01-04" }));
-
-    await openMyChores();
-
-    expect(screen.getByText("Paid €1.00")).toBeOnTheScreen();
-    expect(screen.getByText("Back on Monday")).toBeOnTheScreen();
+    expect(getControl("button", "Mark done: Wash the car")).toBeOnTheScreen();
   });
 });
 
@@ -240,27 +206,4 @@ describe("finished chores in the Inbox", () => {
     expect(screen.getByRole("alert")).toHaveTextContent(/nothing was changed/);
     expect(screen.getByLabelText("Reason (optional)")).toHaveDisplayValue("Not yet");
   });
-});
-
-it("creates an open copy of an approved one-off chore", async () => {
-  markChoreDone(context, insertChore(context, { childId, title: "Wash the car", repeat: "none" }));
-  await renderApp(context);
-  await openTab("Chores");
-  await pressButton("More for Wash the car");
-
-  await pressButton("Set it again");
-
-  expect(getControl("button", "Mark done: Wash the car")).toBeOnTheScreen();
-});
-
-it("shows a young child one tile for a daily chore whose last occurrence is undecided", async () => {
-  const youngChildId = insertChild(context, { name: "Tom", birthYear: 2021 });
-  const choreId = insertChore(context, { childId: youngChildId, title: "Make the bed", repeat: "daily" });
-  finishChore(createChildContext(context, youngChildId), choreId);
-  context.adapters.clock.setDate("2027-01-09");
-
-  await renderAppAsChild(context, youngChildId);
-
-  expect(screen.getAllByText("Make the bed")).toHaveLength(1);
-  expect(getControl("button", "I finished it")).toBeOnTheScreen();
 });

@@ -38,7 +38,7 @@ describe("the lockout after five incorrect PINs", () => {
     return context;
   }
 
-  it("disables the keypad and counts down", async () => {
+  it("counts down", async () => {
     const context = await lockParentOut();
     expect(screen.getByText("Too many tries. Try again in 60 seconds.")).toBeOnTheScreen();
 
@@ -46,6 +46,11 @@ describe("the lockout after five incorrect PINs", () => {
     await advanceTimers(1000);
 
     expect(screen.getByText("Too many tries. Try again in 1 second.")).toBeOnTheScreen();
+  });
+
+  it("disables the keypad", async () => {
+    await lockParentOut();
+
     expect(getControl("button", "1")).toBeDisabled();
   });
 

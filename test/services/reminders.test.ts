@@ -1,7 +1,8 @@
 import { type ReminderKind } from "../../src/domain/reminderSettings";
 import { editChild, removeChild } from "../../src/services/children/childCommands";
 import { getReminderSettings, saveReminderPreferences, syncReminders } from "../../src/services/reminders";
-import { createLoggedOutContext, createParentContext, type TestContext } from "../support/contexts";
+import { createLoggedOutContext, type TestContext } from "../support/contexts";
+import { createFamily } from "../support/createFamily";
 import {
   buildChildInput,
   insertAllowanceRule,
@@ -14,8 +15,7 @@ let context: TestContext;
 let childId: string;
 
 beforeEach(async () => {
-  context = await createParentContext();
-  childId = insertChild(context, { name: "Mia" });
+  ({ context, childId } = await createFamily());
 });
 
 function enableReminders(enabledKinds: ReminderKind[], hours = 17) {

@@ -15,7 +15,7 @@ declare function setTimeZone(timeZone: string): void;
 
 const HOUR_MS = 60 * 60 * 1000;
 
-async function createFamily(date: string) {
+async function createFamilyOn(date: string) {
   const context = await createParentContext();
   context.adapters.clock.setDate(date);
   return { context, clock: context.adapters.clock, childId: insertChild(context) };
@@ -43,7 +43,7 @@ describe.each([
     ["weekly", [startDate, changeDate, endDate]],
     ["fortnightly", [startDate, endDate]],
   ] as const)("dates each %s payment of one catch-up on its due date", async (frequency, expectedDates) => {
-    const { context, childId } = await createFamily(endDate);
+    const { context, childId } = await createFamilyOn(endDate);
     insertAllowanceRule(context, { childId, frequency, weekday: 0, startDate });
 
     runCatchUp(context);
@@ -52,7 +52,7 @@ describe.each([
   });
 
   it("pays once when catch-up runs every hour", async () => {
-    const { context, clock, childId } = await createFamily(shiftDate(changeDate, -1));
+    const { context, clock, childId } = await createFamilyOn(shiftDate(changeDate, -1));
     insertAllowanceRule(context, { childId, weekday: 0, startDate });
 
     for (let hour = 0; hour < 48; hour += 1) {
@@ -69,7 +69,7 @@ describe.each([
   ])(
     "at %i ms from local midnight of the third due date has paid %i times",
     async (offsetMs, expectedCount) => {
-      const { context, clock, childId } = await createFamily(startDate);
+      const { context, clock, childId } = await createFamilyOn(startDate);
       insertAllowanceRule(context, { childId, weekday: 0, startDate });
 
       clock.setTimestamp(Date.parse(`${endDate}T00:00`) + offsetMs);
@@ -80,7 +80,7 @@ describe.each([
   );
 
   it("returns a weekly chore on the same weekday", async () => {
-    const { context, childId } = await createFamily(changeDate);
+    const { context, childId } = await createFamilyOn(changeDate);
 
     markChoreDone(context, insertChore(context, { childId, repeat: "weekly", availableDate: startDate }));
 
@@ -88,7 +88,7 @@ describe.each([
   });
 
   it("schedules a reminder at the chosen local time", async () => {
-    const { context, childId } = await createFamily(startDate);
+    const { context, childId } = await createFamilyOn(startDate);
     insertAllowanceRule(context, { childId, weekday: 0, startDate: changeDate });
 
     await saveReminderPreferences(context, { enabledKinds: ["allowance"], time: { hours: 17, minutes: 30 } });
@@ -109,7 +109,7 @@ it.each(["Europe/Berlin", "Australia/Sydney", "America/Los_Angeles"])(
   "in %s pays whole months of interest for March and April",
   async (timeZone) => {
     setTimeZone(timeZone);
-    const { context, clock, childId } = await createFamily("2027-03-01");
+    const { context, clock, childId } = await createFamilyOn("2027-03-01");
     insertTransaction(context, { childId, amountMinor: 10_000 });
     saveInterestRule(context, childId, { rateBasisPoints: 200, capMinor: null });
 
@@ -125,7 +125,7 @@ it.each(["Europe/Berlin", "Australia/Sydney", "America/Los_Angeles"])(
 
 it("pays a Monday once when a time zone change repeats it", async () => {
   setTimeZone("Europe/Berlin");
-  const { context, clock, childId } = await createFamily("2027-01-08");
+  const { context, clock, childId } = await createFamilyOn("2027-01-08");
   insertAllowanceRule(context, { childId, weekday: 1 });
   clock.setTimestamp(Date.parse("2027-01-11T01:00"));
   runCatchUp(context);

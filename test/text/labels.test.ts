@@ -23,7 +23,7 @@ describe("schedule labels", () => {
     [21, "21st"],
     [28, "28th"],
   ])("formats day %i as %s", (dayOfMonth, expectedText) => {
-    expect(describeSchedule({ frequency: "monthly", dayOfMonth })).toContain(expectedText);
+    expect(describeSchedule({ frequency: "monthly", dayOfMonth })).toBe(`monthly, on the ${expectedText}`);
   });
 
   it.each([
@@ -141,12 +141,19 @@ describe("badge labels", () => {
   });
 
   it.each([
-    [{ unit: "minorUnits", current: 4250, target: 5000 }, "€42.50 of €50", "Just €7.50 more to save"],
-    [{ unit: "days", current: 29, target: 30 }, "29 of 30 days", "1 more day without spending"],
-    [{ unit: "count", current: 2, target: 3 }, "2 of 3", "Ask before you spend, and get a yes 3 times."],
-  ])("describes %j as %j and %j", (progress, expectedProgress, expectedRemainder) => {
-    expect(describeBadgeProgress(progress, formatter)).toBe(expectedProgress);
-    expect(describeNextStep({ badgeKey: "thoughtful", progress }, formatter)).toBe(expectedRemainder);
+    [{ unit: "minorUnits", current: 4250, target: 5000 }, "€42.50 of €50"],
+    [{ unit: "days", current: 29, target: 30 }, "29 of 30 days"],
+    [{ unit: "count", current: 2, target: 3 }, "2 of 3"],
+  ])("describes the progress %j as %j", (progress, expectedText) => {
+    expect(describeBadgeProgress(progress, formatter)).toBe(expectedText);
+  });
+
+  it.each([
+    [{ unit: "minorUnits", current: 4250, target: 5000 }, "Just €7.50 more to save"],
+    [{ unit: "days", current: 29, target: 30 }, "1 more day without spending"],
+    [{ unit: "count", current: 2, target: 3 }, "Ask before you spend, and get a yes 3 times."],
+  ])("describes the next step from %j as %j", (progress, expectedText) => {
+    expect(describeNextStep({ badgeKey: "thoughtful", progress }, formatter)).toBe(expectedText);
   });
 });
 

@@ -72,13 +72,14 @@ import {
   getActiveWishes,
   getBoughtWishItems,
 } from "../../../src/services/wishes/wishQueries";
+import { exportBackupText } from "../../support/backups";
 import {
   createChildContext,
   createLoggedOutContext,
-  createParentContext,
   PARENT_PIN,
   type TestContext,
 } from "../../support/contexts";
+import { createFamily } from "../../support/createFamily";
 import {
   buildAllowanceTerms,
   buildChildInput,
@@ -108,8 +109,7 @@ let unlockId: string;
 let backup: Backup;
 
 beforeEach(async () => {
-  parentContext = await createParentContext();
-  childId = insertChild(parentContext, { name: "Mia" });
+  ({ context: parentContext, childId } = await createFamily());
   siblingId = insertChild(parentContext, { name: "Leo" });
   transactionId = insertTransaction(parentContext, { childId, amountMinor: 900 });
   ruleId = insertAllowanceRule(parentContext, { childId });
@@ -117,8 +117,7 @@ beforeEach(async () => {
   wishItemId = insertWishItem(parentContext, { childId });
   requestId = insertSpendRequest(parentContext, { childId });
   unlockId = getBadges(parentContext, childId).unlocked[0]!.id;
-  await shareBackup(parentContext, PARENT_PIN);
-  backup = await parseBackup(parentContext.adapters.fileTransfer.sharedFiles[0]!.text);
+  backup = parseBackup(await exportBackupText(parentContext));
 });
 
 const PARENT_OPERATIONS: Operations = {

@@ -10,14 +10,9 @@ import {
   approveRequestWithPin,
   declineRequestWithPin,
 } from "../../../src/services/requests/requestDecisions";
-import {
-  createChildContext,
-  createParentContext,
-  PARENT_PIN,
-  restartApp,
-  type TestContext,
-} from "../../support/contexts";
-import { insertChild, insertSpendRequest } from "../../support/factories";
+import { PARENT_PIN, restartApp, type TestContext } from "../../support/contexts";
+import { createFamily } from "../../support/createFamily";
+import { insertSpendRequest } from "../../support/factories";
 import { matchErrorCode } from "../../support/matchErrorCode";
 import { dumpDatabase } from "../../support/queries";
 
@@ -28,9 +23,7 @@ let childContext: TestContext;
 let childId: string;
 
 beforeEach(async () => {
-  context = await createParentContext();
-  childId = insertChild(context, { balanceMinor: 1000 });
-  childContext = createChildContext(context, childId);
+  ({ context, childContext, childId } = await createFamily({ balanceMinor: 1000 }));
 });
 
 async function failParentLogins(attemptCount: number) {

@@ -7,13 +7,8 @@ import {
   getPinLength,
 } from "../../../src/services/auth/pins";
 import { logInAsChild, logInAsParent } from "../../../src/services/auth/sessions";
-import {
-  createChildContext,
-  createParentContext,
-  PARENT_PIN,
-  type TestContext,
-} from "../../support/contexts";
-import { insertChild } from "../../support/factories";
+import { PARENT_PIN, type TestContext } from "../../support/contexts";
+import { createFamily } from "../../support/createFamily";
 import { matchErrorCode } from "../../support/matchErrorCode";
 
 let context: TestContext;
@@ -21,9 +16,7 @@ let childContext: TestContext;
 let childId: string;
 
 beforeEach(async () => {
-  context = await createParentContext();
-  childId = insertChild(context);
-  childContext = createChildContext(context, childId);
+  ({ context, childContext, childId } = await createFamily());
 });
 
 describe("the parent PIN", () => {
@@ -54,9 +47,9 @@ describe("the parent PIN", () => {
 
     await changeChildPin(childContext, childId, { currentPin: "", newPin: PARENT_PIN });
 
-    expect(readStoredPin(secureStorage, childId)).not.toEqual(
-      readStoredPin(secureStorage, PARENT_PROFILE_ID),
-    );
+    const { hash } = readStoredPin(secureStorage, childId);
+    expect(hash).toHaveLength(64);
+    expect(hash).not.toBe(readStoredPin(secureStorage, PARENT_PROFILE_ID).hash);
   });
 });
 

@@ -75,7 +75,9 @@ it("keeps the PIN when the code is incorrect", async () => {
 
 it("locks entry after five incorrect codes", async () => {
   for (let attempt = 0; attempt < 5; attempt += 1) {
-    await expect(verifyRecoveryCode(context, INCORRECT_CODE)).rejects.toThrow();
+    await expect(verifyRecoveryCode(context, INCORRECT_CODE)).rejects.toThrow(
+      matchErrorCode("incorrect_recovery_code"),
+    );
   }
 
   await expect(recoverParentPin(context, recoveryCode, NEW_PIN)).rejects.toThrow(
@@ -86,7 +88,7 @@ it("locks entry after five incorrect codes", async () => {
 it("keeps the code valid when the new PIN cannot be stored", async () => {
   context.adapters.secureStorage.isFailing = true;
 
-  await expect(recoverParentPin(context, recoveryCode, NEW_PIN)).rejects.toThrow();
+  await expect(recoverParentPin(context, recoveryCode, NEW_PIN)).rejects.toThrow("isFailing");
 
   await expect(verifyRecoveryCode(context, recoveryCode)).resolves.toBeUndefined();
 });

@@ -10,14 +10,8 @@ import {
   suspendSession,
   switchToChildSession,
 } from "../../../src/services/auth/sessions";
-import {
-  createLoggedOutContext,
-  createParentContext,
-  PARENT_PIN,
-  restartApp,
-  type TestContext,
-} from "../../support/contexts";
-import { insertChild } from "../../support/factories";
+import { createLoggedOutContext, PARENT_PIN, restartApp, type TestContext } from "../../support/contexts";
+import { createFamily } from "../../support/createFamily";
 
 const MINUTE_MS = 60_000;
 
@@ -25,8 +19,7 @@ let context: TestContext;
 let childId: string;
 
 beforeEach(async () => {
-  context = await createParentContext();
-  childId = insertChild(context);
+  ({ context, childId } = await createFamily());
 });
 
 async function getSessionAfterRestart() {

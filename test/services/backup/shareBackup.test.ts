@@ -11,11 +11,12 @@ import {
   restoreOnNewDevice,
 } from "../../support/backups";
 import { createParentContext, PARENT_PIN, type TestContext } from "../../support/contexts";
+import { createFamily } from "../../support/createFamily";
 import { createSampleHousehold } from "../../support/createSampleHousehold";
 import { buildAllowanceTerms, insertChild, insertTransaction } from "../../support/factories";
 import { matchErrorCode } from "../../support/matchErrorCode";
 
-it("shares one JSON file named by the date, and records the time", async () => {
+it("shares one JSON file named by the date", async () => {
   const context = await createParentContext();
 
   await shareBackup(context, PARENT_PIN);
@@ -23,6 +24,13 @@ it("shares one JSON file named by the date, and records the time", async () => {
   expect(context.adapters.fileTransfer.sharedFiles).toMatchObject([
     { fileName: "Oinkpot-backup-2027-01-08.json", mimeType: "application/json" },
   ]);
+});
+
+it("records the time", async () => {
+  const context = await createParentContext();
+
+  await shareBackup(context, PARENT_PIN);
+
   expect(getLastBackupTimestamp(context)).toBe(getTimestamp(context));
 });
 
@@ -44,8 +52,7 @@ it("records no time when sharing fails", async () => {
 });
 
 it("holds no PIN hash, recovery hash, salt or session", async () => {
-  const context = await createParentContext();
-  const childId = insertChild(context);
+  const { context, childId } = await createFamily();
   await storePin(context, childId, "1357");
   const { recoveryCodeHash, recoveryCodeSalt, sessionId } = getHousehold(context.database);
   const pinSecrets = ["parent", childId]

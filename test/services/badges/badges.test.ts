@@ -6,15 +6,10 @@ import { changeCurrency } from "../../../src/services/household/currency";
 import { reverseTransaction } from "../../../src/services/ledger/ledgerCommands";
 import { createAllowanceRule } from "../../../src/services/payments/allowanceRules";
 import { approveSpendRequest, declineSpendRequest } from "../../../src/services/requests/requestDecisions";
-import {
-  createChildContext,
-  createParentContext,
-  PARENT_PIN,
-  type TestContext,
-} from "../../support/contexts";
+import { PARENT_PIN, type TestContext } from "../../support/contexts";
+import { createFamily } from "../../support/createFamily";
 import {
   buildAllowanceTerms,
-  insertChild,
   insertChore,
   insertSpendRequest,
   insertTransaction,
@@ -27,9 +22,7 @@ let childContext: TestContext;
 let childId: string;
 
 beforeEach(async () => {
-  context = await createParentContext();
-  childId = insertChild(context);
-  childContext = createChildContext(context, childId);
+  ({ context, childContext, childId } = await createFamily());
 });
 
 function getUnlockedKeys() {

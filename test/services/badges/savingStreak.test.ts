@@ -3,16 +3,16 @@ import { getBadges } from "../../../src/services/badges/badges";
 import { getToday } from "../../../src/services/context";
 import { reverseTransaction } from "../../../src/services/ledger/ledgerCommands";
 import { createAllowanceRule } from "../../../src/services/payments/allowanceRules";
-import { createParentContext, type TestContext } from "../../support/contexts";
-import { buildAllowanceTerms, insertChild, insertTransaction } from "../../support/factories";
+import { type TestContext } from "../../support/contexts";
+import { createFamily } from "../../support/createFamily";
+import { buildAllowanceTerms, insertTransaction } from "../../support/factories";
 import { runCatchUpOn } from "../../support/runCatchUpOn";
 
 let context: TestContext;
 let childId: string;
 
 beforeEach(async () => {
-  context = await createParentContext();
-  childId = insertChild(context);
+  ({ context, childId } = await createFamily());
 });
 
 function isPatientPigUnlocked() {

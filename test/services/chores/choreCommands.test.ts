@@ -2,7 +2,8 @@ import { getChore } from "../../../src/repositories/chores";
 import { createChores, editChore, reopenChore } from "../../../src/services/chores/choreCommands";
 import { getChoreGroups } from "../../../src/services/chores/choreQueries";
 import { markChoreDone } from "../../../src/services/chores/choreWorkflow";
-import { createChildContext, createParentContext, type TestContext } from "../../support/contexts";
+import { type TestContext } from "../../support/contexts";
+import { createFamily } from "../../support/createFamily";
 import { buildChoreInput, insertChild, insertChore } from "../../support/factories";
 import { matchErrorCode } from "../../support/matchErrorCode";
 
@@ -11,9 +12,7 @@ let childContext: TestContext;
 let childId: string;
 
 beforeEach(async () => {
-  context = await createParentContext();
-  childId = insertChild(context);
-  childContext = createChildContext(context, childId);
+  ({ context, childContext, childId } = await createFamily());
 });
 
 it("gives each selected child a chore of their own", () => {

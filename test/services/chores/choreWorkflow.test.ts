@@ -8,8 +8,9 @@ import {
   revertFinishedChore,
 } from "../../../src/services/chores/choreWorkflow";
 import { getInbox } from "../../../src/services/requests/requestQueries";
-import { createChildContext, createParentContext, type TestContext } from "../../support/contexts";
-import { insertChild, insertChore } from "../../support/factories";
+import { type TestContext } from "../../support/contexts";
+import { createFamily } from "../../support/createFamily";
+import { insertChore } from "../../support/factories";
 import { matchErrorCode } from "../../support/matchErrorCode";
 import { getBalanceMinor, getTransactions } from "../../support/queries";
 
@@ -18,9 +19,7 @@ let childContext: TestContext;
 let childId: string;
 
 beforeEach(async () => {
-  context = await createParentContext();
-  childId = insertChild(context);
-  childContext = createChildContext(context, childId);
+  ({ context, childContext, childId } = await createFamily());
 });
 
 it("lists a finished chore in the Inbox without paying", () => {
@@ -100,9 +99,11 @@ it.each([
   expect(getChore(context.database, choreId).status).toBe(expectedStatus);
 });
 
-it("refuses to finish a chore or mark it done before its availableDate", () => {
+it.each([
+  ["finishChore", (choreId: string) => finishChore(childContext, choreId)],
+  ["markChoreDone", (choreId: string) => markChoreDone(context, choreId)],
+])("%s refuses a chore before its availableDate", (_, runCommand) => {
   const choreId = insertChore(context, { childId, availableDate: "2027-01-09" });
 
-  expect(() => finishChore(childContext, choreId)).toThrow(matchErrorCode("chore_not_available"));
-  expect(() => markChoreDone(context, choreId)).toThrow(matchErrorCode("chore_not_available"));
+  expect(() => runCommand(choreId)).toThrow(matchErrorCode("chore_not_available"));
 });

@@ -7,8 +7,9 @@ import {
   revertFinishedChore,
 } from "../../../src/services/chores/choreWorkflow";
 import { countInboxItems } from "../../../src/services/requests/requestQueries";
-import { createChildContext, createParentContext, type TestContext } from "../../support/contexts";
-import { insertChild, insertChore } from "../../support/factories";
+import { type TestContext } from "../../support/contexts";
+import { createFamily } from "../../support/createFamily";
+import { insertChore } from "../../support/factories";
 import { getTransactions } from "../../support/queries";
 import { runCatchUpOn } from "../../support/runCatchUpOn";
 
@@ -17,9 +18,7 @@ let childContext: TestContext;
 let childId: string;
 
 beforeEach(async () => {
-  context = await createParentContext();
-  childId = insertChild(context);
-  childContext = createChildContext(context, childId);
+  ({ context, childContext, childId } = await createFamily());
 });
 
 function getOpenChores() {

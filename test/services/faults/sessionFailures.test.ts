@@ -2,6 +2,7 @@ import { recoverParentPin } from "../../../src/services/auth/recovery";
 import { endSession, logInAsParent, switchToChildSession } from "../../../src/services/auth/sessions";
 import { createParentContext, PARENT_PIN, restartApp } from "../../support/contexts";
 import { insertChild } from "../../support/factories";
+import { setDatabaseReadOnly } from "../../support/setDatabaseReadOnly";
 import { FAILABLE_ADAPTER_NAMES } from "./failableAdapterNames";
 
 describe.each(FAILABLE_ADAPTER_NAMES)("a failing %s", (adapterName) => {
@@ -39,7 +40,7 @@ describe.each(FAILABLE_ADAPTER_NAMES)("a failing %s", (adapterName) => {
 it("ends a parent session while the database rejects writes", async () => {
   const context = await createParentContext();
   await logInAsParent(context, PARENT_PIN, true);
-  context.database.execSync("PRAGMA query_only = ON");
+  setDatabaseReadOnly(context, true);
 
   await endSession(context);
 

@@ -6,10 +6,10 @@ import {
 } from "../../../src/services/household/currency";
 import { saveInterestRule } from "../../../src/services/payments/interestRules";
 import { approveSpendRequest } from "../../../src/services/requests/requestDecisions";
-import { createParentContext, PARENT_PIN, type TestContext } from "../../support/contexts";
+import { PARENT_PIN, type TestContext } from "../../support/contexts";
+import { createFamily } from "../../support/createFamily";
 import {
   insertAllowanceRule,
-  insertChild,
   insertChore,
   insertSpendRequest,
   insertTransaction,
@@ -21,8 +21,7 @@ let context: TestContext;
 let childId: string;
 
 beforeEach(async () => {
-  context = await createParentContext();
-  childId = insertChild(context, { balanceMinor: 500 });
+  ({ context, childId } = await createFamily({ balanceMinor: 500 }));
 });
 
 it("lists every minor-unit column of the schema in AMOUNT_COLUMNS", () => {

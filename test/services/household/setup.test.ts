@@ -10,15 +10,20 @@ import {
   PARENT_PIN,
   restartApp,
 } from "../../support/contexts";
-import { insertChild } from "../../support/factories";
+import { createFamily } from "../../support/createFamily";
 import { matchErrorCode } from "../../support/matchErrorCode";
 
-it("stores the currency with its fraction digits and starts a parent session", async () => {
+it("stores the currency with its fraction digits", async () => {
   const context = createTestContext();
 
-  const { session } = await createHousehold(context, "KWD", "135790");
+  await createHousehold(context, "KWD", "135790");
 
   expect(getDisplayCurrency(context)).toEqual({ code: "KWD", fractionDigits: 3 });
+});
+
+it("starts a parent session", async () => {
+  const { session } = await createHousehold(createTestContext(), "EUR", PARENT_PIN);
+
   expect(session).toEqual({ role: "parent" });
 });
 
@@ -39,8 +44,7 @@ it("keeps the PIN when setup runs again", async () => {
 });
 
 it("clears secure storage that has outlived its database", async () => {
-  const context = await createParentContext();
-  const childId = insertChild(context);
+  const { context, childId } = await createFamily();
   await changeChildPin(createChildContext(context, childId), childId, { currentPin: "", newPin: "1357" });
   await logInAsParent(context, PARENT_PIN, true);
   context.adapters.databaseFile.deleteDatabase();

@@ -7,8 +7,9 @@ import { getRecentEntries } from "../../../src/services/ledger/ledgerQueries";
 import { approveSpendRequest } from "../../../src/services/requests/requestDecisions";
 import { removeWishItem } from "../../../src/services/wishes/wishCommands";
 import { getActiveWishes } from "../../../src/services/wishes/wishQueries";
-import { createParentContext, type TestContext } from "../../support/contexts";
-import { insertChild, insertSpendRequest, insertTransaction, insertWishItem } from "../../support/factories";
+import { type TestContext } from "../../support/contexts";
+import { createFamily } from "../../support/createFamily";
+import { insertSpendRequest, insertTransaction, insertWishItem } from "../../support/factories";
 import { matchErrorCode } from "../../support/matchErrorCode";
 import { getBalanceMinor } from "../../support/queries";
 
@@ -16,8 +17,7 @@ let context: TestContext;
 let childId: string;
 
 beforeEach(async () => {
-  context = await createParentContext();
-  childId = insertChild(context, { name: "Mia", balanceMinor: 500 });
+  ({ context, childId } = await createFamily({ balanceMinor: 500 }));
 });
 
 describe("manual transactions", () => {

@@ -1,7 +1,8 @@
 import type { LedgerFilter } from "../../../src/domain/transaction";
 import { getLedgerPage } from "../../../src/services/ledger/ledgerQueries";
 import { createAllowanceRule } from "../../../src/services/payments/allowanceRules";
-import { createParentContext, type TestContext } from "../../support/contexts";
+import { type TestContext } from "../../support/contexts";
+import { createFamily } from "../../support/createFamily";
 import { buildAllowanceTerms, insertChild, insertTransaction } from "../../support/factories";
 import { getBalanceMinor } from "../../support/queries";
 
@@ -9,8 +10,7 @@ let context: TestContext;
 let childId: string;
 
 beforeEach(async () => {
-  context = await createParentContext();
-  childId = insertChild(context);
+  ({ context, childId } = await createFamily());
 });
 
 function getAllPages(overrides: Partial<LedgerFilter> = {}) {

@@ -4,15 +4,15 @@ import {
   getMonthlySummaries,
   getMonthlySummary,
 } from "../../../src/services/ledger/ledgerQueries";
-import { createParentContext, type TestContext } from "../../support/contexts";
-import { insertChild, insertTransaction } from "../../support/factories";
+import { type TestContext } from "../../support/contexts";
+import { createFamily } from "../../support/createFamily";
+import { insertTransaction } from "../../support/factories";
 
 let context: TestContext;
 let childId: string;
 
 beforeEach(async () => {
-  context = await createParentContext();
-  childId = insertChild(context);
+  ({ context, childId } = await createFamily());
 });
 
 it("sums income by category, spending and the share saved", () => {

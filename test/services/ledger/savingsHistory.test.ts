@@ -1,13 +1,13 @@
 import { getSavingsHistory } from "../../../src/services/ledger/ledgerQueries";
-import { createParentContext, type TestContext } from "../../support/contexts";
-import { insertChild, insertTransaction } from "../../support/factories";
+import { type TestContext } from "../../support/contexts";
+import { createFamily } from "../../support/createFamily";
+import { insertTransaction } from "../../support/factories";
 
 let context: TestContext;
 let childId: string;
 
 beforeEach(async () => {
-  context = await createParentContext();
-  childId = insertChild(context);
+  ({ context, childId } = await createFamily());
 });
 
 function insertTransactionOn(date: string, amountMinor: number) {

@@ -2,6 +2,7 @@ import { parse } from "papaparse";
 import { reverseTransaction } from "../../../src/services/ledger/ledgerCommands";
 import { shareStatement } from "../../../src/services/ledger/statement";
 import { createParentContext, type TestContext } from "../../support/contexts";
+import { createFamily } from "../../support/createFamily";
 import { insertChild, insertTransaction } from "../../support/factories";
 
 async function exportStatement(context: TestContext, childId: string) {
@@ -12,8 +13,7 @@ async function exportStatement(context: TestContext, childId: string) {
 }
 
 it("writes one child's ledger oldest first, as UTF-8 with a byte-order mark", async () => {
-  const context = await createParentContext();
-  const childId = insertChild(context);
+  const { context, childId } = await createFamily();
   insertChild(context, { name: "Leo", balanceMinor: 900 });
   insertTransaction(context, { childId, amountMinor: 123_450, note: "Grand-mère" });
   reverseTransaction(context, insertTransaction(context, { childId, amountMinor: -5, note: "Sweet" }));
@@ -58,8 +58,7 @@ it.each([
   ["@SUM(A1)", `"'@SUM(A1)"`],
   ["a;=1+1", '"a;=1+1"'],
 ])("writes the note %s as the text cell %s", async (note, expectedCell) => {
-  const context = await createParentContext();
-  const childId = insertChild(context);
+  const { context, childId } = await createFamily();
   insertTransaction(context, { childId, note });
 
   expect((await exportStatement(context, childId)).lines[1]).toBe(
@@ -68,8 +67,7 @@ it.each([
 });
 
 it.each([0, 75])("writes a row for each of %i entries", async (entryCount) => {
-  const context = await createParentContext();
-  const childId = insertChild(context);
+  const { context, childId } = await createFamily();
   for (let index = 0; index < entryCount; index += 1) insertTransaction(context, { childId });
 
   expect((await exportStatement(context, childId)).rows).toHaveLength(entryCount);

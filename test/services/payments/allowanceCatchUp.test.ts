@@ -1,11 +1,7 @@
 import { runCatchUp } from "../../../src/services/catchUp";
 import { findUnseenPayments, markPaymentsSeen } from "../../../src/services/payments/paymentSummary";
-import {
-  createChildContext,
-  createLoggedOutContext,
-  createParentContext,
-  type TestContext,
-} from "../../support/contexts";
+import { createChildContext, createLoggedOutContext, type TestContext } from "../../support/contexts";
+import { createFamily } from "../../support/createFamily";
 import { insertAllowanceRule, insertChild } from "../../support/factories";
 import { dumpDatabase, getBalanceMinor, getTransactionDates, getTransactions } from "../../support/queries";
 import { runCatchUpOn } from "../../support/runCatchUpOn";
@@ -14,8 +10,7 @@ let context: TestContext;
 let childId: string;
 
 beforeEach(async () => {
-  context = await createParentContext();
-  childId = insertChild(context);
+  ({ context, childId } = await createFamily());
 });
 
 it("pays each missed due date without a login", () => {

@@ -6,7 +6,8 @@ import {
   removeAllowanceRule,
   setAllowanceRuleActive,
 } from "../../../src/services/payments/allowanceRules";
-import { createParentContext, type TestContext } from "../../support/contexts";
+import { type TestContext } from "../../support/contexts";
+import { createFamily } from "../../support/createFamily";
 import { buildAllowanceTerms, insertAllowanceRule, insertChild } from "../../support/factories";
 import { matchErrorCode } from "../../support/matchErrorCode";
 import { getBalanceMinor, getTransactionDates, getTransactions } from "../../support/queries";
@@ -16,8 +17,7 @@ let context: TestContext;
 let childId: string;
 
 beforeEach(async () => {
-  context = await createParentContext();
-  childId = insertChild(context);
+  ({ context, childId } = await createFamily());
 });
 
 describe("createAllowanceRule", () => {

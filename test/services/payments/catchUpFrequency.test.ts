@@ -4,8 +4,8 @@ import type { InterestTerms } from "../../../src/domain/interest";
 import { shiftDate } from "../../../src/domain/localDate";
 import { createAllowanceRule } from "../../../src/services/payments/allowanceRules";
 import { saveInterestRule } from "../../../src/services/payments/interestRules";
-import { createParentContext } from "../../support/contexts";
-import { buildAllowanceTerms, insertChild } from "../../support/factories";
+import { createFamily } from "../../support/createFamily";
+import { buildAllowanceTerms } from "../../support/factories";
 import { getTransactions } from "../../support/queries";
 import { runCatchUpOn } from "../../support/runCatchUpOn";
 
@@ -43,8 +43,7 @@ const scenarioArbitrary = fc.record({
 });
 
 async function simulateLedger({ balanceMinor, allowances, interest }: Scenario, catchUpDates: string[]) {
-  const context = await createParentContext();
-  const childId = insertChild(context, { balanceMinor });
+  const { context, childId } = await createFamily({ balanceMinor });
   for (const terms of allowances) createAllowanceRule(context, buildAllowanceTerms({ ...terms, childId }));
   saveInterestRule(context, childId, interest);
   for (const date of catchUpDates) runCatchUpOn(context, date);

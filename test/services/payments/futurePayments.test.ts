@@ -6,6 +6,7 @@ import { reverseTransaction } from "../../../src/services/ledger/ledgerCommands"
 import { editAllowanceRule } from "../../../src/services/payments/allowanceRules";
 import { deleteFutureTransactions, getFuturePayments } from "../../../src/services/payments/futurePayments";
 import { createParentContext } from "../../support/contexts";
+import { createFamily } from "../../support/createFamily";
 import {
   buildAllowanceTerms,
   insertAllowanceRule,
@@ -19,8 +20,7 @@ import { runCatchUpOn } from "../../support/runCatchUpOn";
 
 /** A Monday rule of 200 has paid 11, 18 and 25 January under a clock that shows 2027-01-26. */
 async function createFuturePayments() {
-  const context = await createParentContext();
-  const childId = insertChild(context);
+  const { context, childId } = await createFamily();
   const ruleId = insertAllowanceRule(context, { childId });
   runCatchUpOn(context, "2027-01-26");
   return { context, childId, ruleId };
@@ -149,8 +149,7 @@ it("deletes no real payment under a clock that has reset to before setup", async
 });
 
 it("locks a badge again that only the future payments earned", async () => {
-  const context = await createParentContext();
-  const childId = insertChild(context, { balanceMinor: 100 });
+  const { context, childId } = await createFamily({ balanceMinor: 100 });
   insertAllowanceRule(context, { childId, amountMinor: 200 });
   runCatchUpOn(context, "2027-03-01");
   context.adapters.clock.setDate("2027-01-08");

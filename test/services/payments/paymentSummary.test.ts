@@ -2,7 +2,8 @@ import { runCatchUp } from "../../../src/services/catchUp";
 import { markChoreDone } from "../../../src/services/chores/choreWorkflow";
 import { saveInterestRule } from "../../../src/services/payments/interestRules";
 import { findUnseenPayments, markPaymentsSeen } from "../../../src/services/payments/paymentSummary";
-import { createChildContext, createParentContext, type TestContext } from "../../support/contexts";
+import { type TestContext } from "../../support/contexts";
+import { createFamily } from "../../support/createFamily";
 import { insertAllowanceRule, insertChild, insertChore, insertTransaction } from "../../support/factories";
 import { runCatchUpOn } from "../../support/runCatchUpOn";
 
@@ -11,9 +12,7 @@ let childContext: TestContext;
 let childId: string;
 
 beforeEach(async () => {
-  context = await createParentContext();
-  childId = insertChild(context);
-  childContext = createChildContext(context, childId);
+  ({ context, childContext, childId } = await createFamily());
 });
 
 it("excludes manual deposits and chore payments", () => {

@@ -1,7 +1,8 @@
 import { cancelSpendRequest, createSpendRequest } from "../../../src/services/requests/requestCommands";
 import { countInboxItems, getInbox } from "../../../src/services/requests/requestQueries";
 import { removeWishItem } from "../../../src/services/wishes/wishCommands";
-import { createChildContext, createParentContext, type TestContext } from "../../support/contexts";
+import { type TestContext } from "../../support/contexts";
+import { createFamily } from "../../support/createFamily";
 import {
   insertChild,
   insertChore,
@@ -16,9 +17,7 @@ let childContext: TestContext;
 let childId: string;
 
 beforeEach(async () => {
-  context = await createParentContext();
-  childId = insertChild(context);
-  childContext = createChildContext(context, childId);
+  ({ context, childContext, childId } = await createFamily());
 });
 
 function insertPendingRequests(requestCount: number) {

@@ -8,14 +8,9 @@ import {
 } from "../../../src/services/requests/requestDecisions";
 import { getChildRequests } from "../../../src/services/requests/requestQueries";
 import { getBoughtWishItems } from "../../../src/services/wishes/wishQueries";
-import {
-  createChildContext,
-  createParentContext,
-  PARENT_PIN,
-  restartApp,
-  type TestContext,
-} from "../../support/contexts";
-import { insertChild, insertSpendRequest, insertWishItem } from "../../support/factories";
+import { PARENT_PIN, restartApp, type TestContext } from "../../support/contexts";
+import { createFamily } from "../../support/createFamily";
+import { insertSpendRequest, insertWishItem } from "../../support/factories";
 import { matchErrorCode } from "../../support/matchErrorCode";
 import { dumpDatabase, getBalanceMinor } from "../../support/queries";
 
@@ -24,9 +19,7 @@ let childContext: TestContext;
 let childId: string;
 
 beforeEach(async () => {
-  context = await createParentContext();
-  childId = insertChild(context, { balanceMinor: 1000 });
-  childContext = createChildContext(context, childId);
+  ({ context, childContext, childId } = await createFamily({ balanceMinor: 1000 }));
 });
 
 it("deducts the amount and marks the wish item bought", () => {

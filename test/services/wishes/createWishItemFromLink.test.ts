@@ -1,15 +1,14 @@
 import { createWishItemFromLink } from "../../../src/services/wishes/createWishItemFromLink";
 import { getActiveWishes } from "../../../src/services/wishes/wishQueries";
-import { createChildContext, createParentContext, type TestContext } from "../../support/contexts";
-import { insertChild } from "../../support/factories";
+import { createChildContext, type TestContext } from "../../support/contexts";
+import { createFamily } from "../../support/createFamily";
 import { matchErrorCode } from "../../support/matchErrorCode";
 
 let context: TestContext;
 let childId: string;
 
 beforeEach(async () => {
-  context = await createParentContext();
-  childId = insertChild(context);
+  ({ context, childId } = await createFamily());
 });
 
 const ROBOT_URL = "https://shop.example/toy-robot";

@@ -3,15 +3,15 @@ import {
   findSpendTradeOff,
   getActiveWishes,
 } from "../../../src/services/wishes/wishQueries";
-import { createParentContext, type TestContext } from "../../support/contexts";
-import { insertAllowanceRule, insertChild, insertWishItem } from "../../support/factories";
+import { type TestContext } from "../../support/contexts";
+import { createFamily } from "../../support/createFamily";
+import { insertAllowanceRule, insertWishItem } from "../../support/factories";
 
 let context: TestContext;
 let childId: string;
 
 beforeEach(async () => {
-  context = await createParentContext();
-  childId = insertChild(context, { balanceMinor: 4250 });
+  ({ context, childId } = await createFamily({ balanceMinor: 4250 }));
 });
 
 describe("with a balance of 4250 and 400 on Mondays", () => {

@@ -5,8 +5,9 @@ import { approveSpendRequest } from "../../../src/services/requests/requestDecis
 import { getChildRequests } from "../../../src/services/requests/requestQueries";
 import { createWishItem, editWishItem, removeWishItem } from "../../../src/services/wishes/wishCommands";
 import { getActiveWishes, getBoughtWishItems } from "../../../src/services/wishes/wishQueries";
-import { createChildContext, createParentContext, type TestContext } from "../../support/contexts";
-import { buildWishItemInput, insertChild, insertSpendRequest, insertWishItem } from "../../support/factories";
+import { type TestContext } from "../../support/contexts";
+import { createFamily } from "../../support/createFamily";
+import { buildWishItemInput, insertSpendRequest, insertWishItem } from "../../support/factories";
 import { getBalanceMinor } from "../../support/queries";
 
 let context: TestContext;
@@ -14,9 +15,7 @@ let childContext: TestContext;
 let childId: string;
 
 beforeEach(async () => {
-  context = await createParentContext();
-  childId = insertChild(context, { balanceMinor: 500 });
-  childContext = createChildContext(context, childId);
+  ({ context, childContext, childId } = await createFamily({ balanceMinor: 500 }));
 });
 
 it.each([

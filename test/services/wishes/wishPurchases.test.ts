@@ -2,8 +2,9 @@ import { approveSpendRequest, buyWishItem } from "../../../src/services/requests
 import { getInbox } from "../../../src/services/requests/requestQueries";
 import { editWishItem } from "../../../src/services/wishes/wishCommands";
 import { getBoughtWishItems } from "../../../src/services/wishes/wishQueries";
-import { createParentContext, type TestContext } from "../../support/contexts";
-import { buildWishItemInput, insertChild, insertSpendRequest, insertWishItem } from "../../support/factories";
+import { type TestContext } from "../../support/contexts";
+import { createFamily } from "../../support/createFamily";
+import { buildWishItemInput, insertSpendRequest, insertWishItem } from "../../support/factories";
 import { matchErrorCode } from "../../support/matchErrorCode";
 import { getBalanceMinor } from "../../support/queries";
 
@@ -11,8 +12,7 @@ let context: TestContext;
 let childId: string;
 
 beforeEach(async () => {
-  context = await createParentContext();
-  childId = insertChild(context, { balanceMinor: 1000 });
+  ({ context, childId } = await createFamily({ balanceMinor: 1000 }));
 });
 
 it("allows a parent to buy a wish item at its price", () => {
