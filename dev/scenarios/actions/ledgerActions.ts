@@ -28,36 +28,25 @@ export function reverseLatestEntry(): Action {
   };
 }
 
+type DueDay =
+  | { frequency: "weekly" | "fortnightly"; weekday: number; dayOfMonth: null }
+  | { frequency: "monthly"; weekday: null; dayOfMonth: number };
+
+function addAllowance(amountMinor: number, dueDay: DueDay): Action {
+  return ({ parentContext: context, childId }) =>
+    createAllowanceRule(context, { ...dueDay, childId, amountMinor, startDate: getToday(context) });
+}
+
 export function addWeekdayAllowance(
   amountMinor: number,
   frequency: "weekly" | "fortnightly",
   weekday: number,
 ): Action {
-  return ({ parentContext, childId }) => {
-    const startDate = getToday(parentContext);
-    createAllowanceRule(parentContext, {
-      childId,
-      amountMinor,
-      frequency,
-      weekday,
-      dayOfMonth: null,
-      startDate,
-    });
-  };
+  return addAllowance(amountMinor, { frequency, weekday, dayOfMonth: null });
 }
 
 export function addMonthlyAllowance(amountMinor: number, dayOfMonth: number): Action {
-  return ({ parentContext, childId }) => {
-    const startDate = getToday(parentContext);
-    createAllowanceRule(parentContext, {
-      childId,
-      amountMinor,
-      frequency: "monthly",
-      weekday: null,
-      dayOfMonth,
-      startDate,
-    });
-  };
+  return addAllowance(amountMinor, { frequency: "monthly", weekday: null, dayOfMonth });
 }
 
 export function addInterestRule(rateBasisPoints: number, capMinor: number | null): Action {

@@ -17,13 +17,12 @@ function usePictureSize(): number {
   return useCompactLayout().isShort ? 76 : 108;
 }
 
-export function ChildProfileTile({
-  profile,
-  onPress,
-}: {
+interface ChildProfileTileProps {
   profile: LoginProfile;
   onPress(): void;
-}): ReactElement {
+}
+
+export function ChildProfileTile({ profile, onPress }: ChildProfileTileProps): ReactElement {
   const label = profile.hasPin ? `${profile.name}, needs a PIN` : profile.name;
   return (
     <Card accessibilityLabel={label} onPress={onPress} style={styles.tile}>

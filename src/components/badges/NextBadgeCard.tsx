@@ -14,14 +14,13 @@ import { Column, Row } from "../common/Flex";
 import { GradientCard } from "../common/GradientCard";
 import { ProgressBar } from "../common/ProgressBar";
 
-/** `badge` is absent once every badge is unlocked. */
-export function NextBadgeCard({
-  badge,
-  overview,
-}: {
+interface NextBadgeCardProps {
   badge?: LockedBadge;
   overview: ChildOverview;
-}): ReactElement {
+}
+
+/** `badge` is absent once every badge is unlocked. */
+export function NextBadgeCard({ badge, overview }: NextBadgeCardProps): ReactElement {
   const formatter = useFormatter();
   const { isNarrow } = useCompactLayout();
   const size = isNarrow ? 72 : 104;

@@ -10,13 +10,12 @@ import { Card } from "../common/Card";
 import { Column, Row, SplitRow } from "../common/Flex";
 import { StatusPill } from "../common/StatusPill";
 
-export function BalanceHistoryCard({
-  child,
-  history,
-}: {
+interface BalanceHistoryCardProps {
   child: Child;
   history: SavingsHistory;
-}): ReactElement {
+}
+
+export function BalanceHistoryCard({ child, history }: BalanceHistoryCardProps): ReactElement {
   const { formatMoney, formatSignedMoney } = useFormatter();
   const changeMinor = child.balanceMinor - (history.points[0]?.balanceMinor ?? 0);
   return (

@@ -2,13 +2,12 @@ import type { ReactElement } from "react";
 import type { Chore } from "../../domain/chore";
 import { Button } from "../common/Button";
 
-export function RevertChoreButton({
-  chore,
-  onRevert,
-}: {
+interface RevertChoreButtonProps {
   chore: Chore;
   onRevert(choreId: string): void;
-}): ReactElement {
+}
+
+export function RevertChoreButton({ chore, onRevert }: RevertChoreButtonProps): ReactElement {
   return (
     <Button
       label="Not yet"

@@ -1,19 +1,20 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 import { SPACING } from "../../theme/layout";
 
-interface FlexProps extends ViewProps {
-  gap?: keyof typeof SPACING | "none";
+const GAPS = { ...SPACING, none: 0 };
+
+interface RowProps extends ViewProps {
+  gap?: keyof typeof GAPS;
+}
+
+interface ColumnProps extends RowProps {
   /** Takes the free space of the parent. */
   isFilling?: boolean;
 }
 
-function getFlexStyle(gap: keyof typeof SPACING | "none", isFilling: boolean | undefined): ViewStyle {
-  return { gap: gap === "none" ? 0 : SPACING[gap], flex: isFilling ? 1 : undefined };
-}
-
-export function Row({ gap = "md", isFilling, style, ...viewProps }: FlexProps): ReactElement {
-  return <View style={[styles.row, getFlexStyle(gap, isFilling), style]} {...viewProps} />;
+export function Row({ gap = "md", style, ...viewProps }: RowProps): ReactElement {
+  return <View style={[styles.row, { gap: GAPS[gap] }, style]} {...viewProps} />;
 }
 
 /** A row whose ends are pushed apart, and which wraps when they do not fit. */
@@ -21,8 +22,8 @@ export function SplitRow({ style, ...viewProps }: ViewProps): ReactElement {
   return <View style={[styles.row, styles.split, style]} {...viewProps} />;
 }
 
-export function Column({ gap = "md", isFilling, style, ...viewProps }: FlexProps): ReactElement {
-  return <View style={[getFlexStyle(gap, isFilling), style]} {...viewProps} />;
+export function Column({ gap = "md", isFilling, style, ...viewProps }: ColumnProps): ReactElement {
+  return <View style={[{ gap: GAPS[gap], flex: isFilling ? 1 : undefined }, style]} {...viewProps} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,14 +1,13 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-/** Hides `children` from screen readers while the full-screen `overlay` is present. */
-export function OverlayContainer({
-  children,
-  overlay,
-}: {
+interface OverlayContainerProps {
   children: ReactNode;
   overlay: ReactNode;
-}): ReactElement {
+}
+
+/** Hides `children` from screen readers while the full-screen `overlay` is present. */
+export function OverlayContainer({ children, overlay }: OverlayContainerProps): ReactElement {
   return (
     <>
       {/* Without collapsable, a change of aria-hidden would move the native views to another parent. */}

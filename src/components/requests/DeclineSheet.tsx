@@ -9,13 +9,12 @@ export function DeclineSheet({ decline }: { decline: DeclineState }): ReactEleme
   return decline.target && <OpenDeclineSheet target={decline.target} decline={decline} />;
 }
 
-function OpenDeclineSheet({
-  target,
-  decline,
-}: {
+interface OpenDeclineSheetProps {
   target: DeclineTarget;
   decline: DeclineState;
-}): ReactElement {
+}
+
+function OpenDeclineSheet({ target, decline }: OpenDeclineSheetProps): ReactElement {
   const [reason, setReason] = useState("");
   const footer = (
     <Button label="Decline" variant="danger" onPress={() => decline.confirmDecline(target.id, reason)} />

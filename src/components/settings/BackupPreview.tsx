@@ -11,13 +11,12 @@ import { GradientCard } from "../common/GradientCard";
 import { ListRow } from "../common/ListRow";
 import { Section } from "../common/Section";
 
-export function BackupPreview({
-  backup,
-  isReplacing,
-}: {
+interface BackupPreviewProps {
   backup: Backup;
   isReplacing: boolean;
-}): ReactElement {
+}
+
+export function BackupPreview({ backup, isReplacing }: BackupPreviewProps): ReactElement {
   const { currency, fractionDigits } = backup.household;
   const { formatDateWithYear, formatMoney, formatTime } = useCurrencyFormatter({
     code: currency,

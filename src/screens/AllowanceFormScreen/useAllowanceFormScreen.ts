@@ -42,15 +42,8 @@ interface AllowanceFormScreenState {
 
 const DEFAULT_WEEKDAY = 6;
 
-function toTerms({
-  childId,
-  amountMinor,
-  frequency,
-  weekday,
-  dayOfMonth,
-  startDate,
-}: AllowanceFormValues): AllowanceTerms {
-  const terms = { childId, amountMinor: amountMinor ?? 0, startDate };
+function toTerms({ frequency, weekday, dayOfMonth, ...values }: AllowanceFormValues): AllowanceTerms {
+  const terms = { ...values, amountMinor: values.amountMinor ?? 0 };
   return frequency === "monthly"
     ? { ...terms, frequency, dayOfMonth, weekday: null }
     : { ...terms, frequency, weekday, dayOfMonth: null };

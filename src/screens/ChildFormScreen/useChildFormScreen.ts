@@ -21,41 +21,24 @@ interface ChildFormScreenState {
   saveChild(): void;
 }
 
-function toFormValues({
-  name,
-  birthYear,
-  avatarUri,
-  avatarIcon,
-  color,
-  ageViewOverride,
-}: ChildInput): ChildFormValues {
+function createInitialValues(child: Child | undefined, siblings: Child[]): ChildFormValues {
+  const unusedIcon = AVATAR_ICONS.find((icon) => siblings.every((sibling) => sibling.avatarIcon !== icon));
+  const unusedColor = CHILD_COLORS.find((color) => siblings.every((sibling) => sibling.color !== color));
   return {
-    name,
-    avatarUri,
-    avatarIcon,
-    color,
-    ageViewOverride,
-    birthYearText: String(birthYear ?? ""),
+    name: child?.name ?? "",
+    avatarUri: child?.avatarUri ?? null,
+    avatarIcon: child?.avatarIcon ?? unusedIcon ?? "fox",
+    color: child?.color ?? unusedColor ?? "violet",
+    ageViewOverride: child?.ageViewOverride ?? null,
+    birthYearText: String(child?.birthYear ?? ""),
     startingBalanceMinor: null,
-  };
-}
-
-/** Selects an `avatarIcon` and a `color` that no sibling has. */
-function createDefaultInput(siblings: Child[]): ChildInput {
-  return {
-    name: "",
-    birthYear: null,
-    avatarUri: null,
-    avatarIcon: AVATAR_ICONS.find((icon) => siblings.every((child) => child.avatarIcon !== icon)) ?? "fox",
-    color: CHILD_COLORS.find((color) => siblings.every((child) => child.color !== color)) ?? "violet",
-    ageViewOverride: null,
   };
 }
 
 export function useChildFormScreen(child: Child | undefined): ChildFormScreenState {
   const { today } = useFormatter();
   const siblings = useQuery(getChildren);
-  const form = useForm(toFormValues(child ?? createDefaultInput(siblings)));
+  const form = useForm(createInitialValues(child, siblings));
   const { birthYearText, startingBalanceMinor, ...profile } = form.values;
   const input = { ...profile, birthYear: birthYearText.trim() === "" ? null : Number(birthYearText) };
   const suggestedAgeView = suggestAgeView(birthYearText.trim().length === 4 ? input.birthYear : null, today);

@@ -22,13 +22,12 @@ export function PinApprovalScreen({ route }: ScreenProps<"PinApproval">): ReactE
   return <DecisionStep pin={pin} pendingRequest={route.params.pendingRequest} />;
 }
 
-function DecisionStep({
-  pin,
-  pendingRequest,
-}: {
+interface DecisionStepProps {
   pin: string;
   pendingRequest: PendingRequest;
-}): ReactElement {
+}
+
+function DecisionStep({ pin, pendingRequest }: DecisionStepProps): ReactElement {
   const { goBack } = useNavigation();
   const { isShort } = useCompactLayout();
   const approval = useMoneyCommand(approveRequestWithPin, { showsFieldErrors: true, onSuccess: goBack });

@@ -18,14 +18,13 @@ const REASON_OPTIONS = REASONS.map(({ label, icon, tone }) => ({
   leading: <IconTile icon={icon} tone={tone} size={40} />,
 }));
 
-/** Preset values of `reason`, for a child who cannot type. */
-export function ReasonChips({
-  reason,
-  onSelect,
-}: {
+interface ReasonChipsProps {
   reason: string;
   onSelect(reason: string): void;
-}): ReactElement {
+}
+
+/** Preset values of `reason`, for a child who cannot type. */
+export function ReasonChips({ reason, onSelect }: ReasonChipsProps): ReactElement {
   return (
     <ChoiceChips
       label="Reason ideas"

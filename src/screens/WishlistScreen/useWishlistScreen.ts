@@ -49,22 +49,12 @@ export function useWishlistScreen(childId: string): WishlistScreenState {
   function getWishAction({ wishItem, pendingRequest }: ActiveWish): ButtonAction | null {
     if (pendingRequest) return getPendingAction(wishItem, pendingRequest);
     if (!isPriced(wishItem) || !isAffordable(wishItem, child.balanceMinor)) return null;
-    if (isParent) {
-      return {
-        label: `Buy for ${formatMoney(wishItem.priceMinor)}`,
-        onPress: () => purchase.run(wishItem.id),
-      };
-    }
+    const { id, title, priceMinor } = wishItem;
+    if (isParent) return { label: `Buy for ${formatMoney(priceMinor)}`, onPress: () => purchase.run(id) };
     return {
       label: "Ask to buy",
-      accessibilityLabel: `Ask to buy ${wishItem.title}`,
-      onPress: () =>
-        request.run({
-          childId,
-          amountMinor: wishItem.priceMinor,
-          reason: wishItem.title,
-          wishItemId: wishItem.id,
-        }),
+      accessibilityLabel: `Ask to buy ${title}`,
+      onPress: () => request.run({ childId, amountMinor: priceMinor, reason: title, wishItemId: id }),
     };
   }
 

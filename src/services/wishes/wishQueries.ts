@@ -47,11 +47,8 @@ export function getActiveWishes(context: ServiceContext, childId: string): Activ
   const wishItems = listActiveWishItems(database, childId);
   const pendingRequests = listPendingRequestsOfChild(database, childId);
   const highestPriceMinor = wishItems.findLast(isPriced)?.priceMinor ?? 0;
-  const projection = projectBalances(
-    listAllowanceRulesOfChild(database, childId),
-    balanceMinor,
-    highestPriceMinor,
-  );
+  const rules = listAllowanceRulesOfChild(database, childId);
+  const projection = projectBalances(rules, balanceMinor, highestPriceMinor);
   return wishItems.map((wishItem) => {
     const needsSaving = isPriced(wishItem) && !isAffordable(wishItem, balanceMinor);
     return {
@@ -72,11 +69,8 @@ export function findSavingsProjection(context: ServiceContext, childId: string):
   const { balanceMinor } = getAuthorizedChild(context, childId);
   const [wishItem] = listUnaffordableItems(context, childId, balanceMinor);
   if (!wishItem) return null;
-  const points = projectBalances(
-    listAllowanceRulesOfChild(context.database, childId),
-    balanceMinor,
-    wishItem.priceMinor,
-  );
+  const rules = listAllowanceRulesOfChild(context.database, childId);
+  const points = projectBalances(rules, balanceMinor, wishItem.priceMinor);
   return findForecast(points, wishItem.priceMinor) ? { wishItem, points } : null;
 }
 
