@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from "react";
-import { useColorScheme } from "react-native";
 import type { BadgeKey } from "../../domain/badge";
+import { useTheme } from "../../theme/useTheme";
 import { Drawing } from "./Drawing";
 import { createMedal, type MedalColors } from "./geometry/medal";
 import { MEDAL_EMBLEMS, type EmblemColors } from "./geometry/medalEmblems";
@@ -49,7 +49,7 @@ export const BadgeMedal = memo(function BadgeMedal({
   isUnlocked,
   size,
 }: BadgeMedalProps): ReactElement {
-  const lockedColors = useColorScheme() === "dark" ? LOCKED_COLORS.dark : LOCKED_COLORS.light;
+  const lockedColors = useTheme().isDark ? LOCKED_COLORS.dark : LOCKED_COLORS.light;
   const colors = isUnlocked ? { ...MEDAL_COLORS[badgeKey], ...EMBLEM_COLORS } : lockedColors;
   return (
     <Drawing shapes={createMedal(colors, MEDAL_EMBLEMS[badgeKey](colors))} viewBoxSize={100} size={size} />

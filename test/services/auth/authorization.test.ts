@@ -167,7 +167,7 @@ const PARENT_OPERATIONS: Operations = {
   switchToChildSession: (context) => switchToChildSession(context, siblingId),
 };
 
-const OWNER_OR_PARENT_OPERATIONS: Operations = {
+const OWNER_OPERATIONS: Operations = {
   createWishItem: (context) => createWishItem(context, childId, buildWishItemInput()),
   createWishItemFromLink: (context) =>
     createWishItemFromLink(context, childId, "https://shop.example/toy-robot", new AbortController().signal),
@@ -186,9 +186,6 @@ const OWNER_OR_PARENT_OPERATIONS: Operations = {
   getRecentEntries: (context) => getRecentEntries(context, childId),
   getSavingsHistory: (context) => getSavingsHistory(context, childId, "all"),
   removeWishItem: (context) => removeWishItem(context, wishItemId),
-};
-
-const OWNER_OPERATIONS: Operations = {
   approveRequestWithPin: (context) => approveRequestWithPin(context, PARENT_PIN, requestId, 100),
   cancelSpendRequest: (context) => cancelSpendRequest(context, requestId),
   changeChildPin: (context) => changeChildPin(context, childId, { currentPin: "", newPin: "1111" }),
@@ -228,22 +225,19 @@ describe.each(Object.entries(PARENT_OPERATIONS))("the parent operation %s", (_, 
     expectUnauthorized(runOperation, createLoggedOutContext(parentContext)));
 });
 
-describe.each(Object.entries({ ...OWNER_OPERATIONS, ...OWNER_OR_PARENT_OPERATIONS }))(
-  "the child-scoped operation %s",
-  (_, runOperation) => {
-    it("refuses a sibling", () =>
-      expectUnauthorized(runOperation, createChildContext(parentContext, siblingId)));
+describe.each(Object.entries(OWNER_OPERATIONS))("the child-scoped operation %s", (_, runOperation) => {
+  it("refuses a sibling", () =>
+    expectUnauthorized(runOperation, createChildContext(parentContext, siblingId)));
 
-    it("refuses a logged-out user", () =>
-      expectUnauthorized(runOperation, createLoggedOutContext(parentContext)));
+  it("refuses a logged-out user", () =>
+    expectUnauthorized(runOperation, createLoggedOutContext(parentContext)));
 
-    it("allows the owner", async () => {
-      const results = await Promise.allSettled([runOperation(createChildContext(parentContext, childId))]);
+  it("allows the owner", async () => {
+    const results = await Promise.allSettled([runOperation(createChildContext(parentContext, childId))]);
 
-      expect(results).toMatchObject([{ status: "fulfilled" }]);
-    });
-  },
-);
+    expect(results).toMatchObject([{ status: "fulfilled" }]);
+  });
+});
 
 it.each(Object.entries({ findUnseenPayments, markPaymentsSeen }))(
   "%s refuses a logged-out user",
