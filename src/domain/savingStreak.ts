@@ -1,11 +1,11 @@
-import { countDaysBetween, getLaterDate, type LocalDate } from "./localDate";
+import { countDaysBetween, type LocalDate } from "./localDate";
 import type { Transaction } from "./transaction";
 
-export type StreakTransaction = Pick<Transaction, "amountMinor" | "category" | "date">;
+export type StreakTransaction = Pick<Transaction, "amountMinor" | "date">;
 
 /**
- * Days since the latest of: `earliestDate`, the last deduction that is not a correction, and the balance
- * last rising above zero. `transactions` are those after `earliestDate`, newest first.
+ * Days since `earliestDate`, or since the balance last rose above zero if that is later.
+ * `transactions` are those after `earliestDate`, newest first.
  */
 export function countSavingStreakDays(
   transactions: StreakTransaction[],
@@ -14,16 +14,15 @@ export function countSavingStreakDays(
   today: LocalDate,
 ): number {
   if (balanceMinor === 0) return 0;
-  const startDate = getLaterDate(earliestDate, findStreakStartDate(transactions, balanceMinor));
+  const startDate = findLastZeroBalanceDate(transactions, balanceMinor) ?? earliestDate;
   return Math.max(countDaysBetween(startDate, today), 0);
 }
 
-function findStreakStartDate(transactions: StreakTransaction[], balanceMinor: number): LocalDate | null {
+function findLastZeroBalanceDate(transactions: StreakTransaction[], balanceMinor: number): LocalDate | null {
   let balanceBeforeMinor = balanceMinor;
-  for (const { amountMinor, category, date } of transactions) {
+  for (const { amountMinor, date } of transactions) {
     balanceBeforeMinor -= amountMinor;
-    const isSpending = amountMinor < 0 && category !== "correction";
-    if (isSpending || balanceBeforeMinor <= 0) return date;
+    if (balanceBeforeMinor <= 0) return date;
   }
   return null;
 }

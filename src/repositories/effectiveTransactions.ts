@@ -20,6 +20,20 @@ export function countEffectiveTransactions(
   return getScalar(database, sql, [childId, source]);
 }
 
+/** The date of the last deduction after `date` that is not a correction. */
+export function findLastSpendingDateAfter(
+  database: Database,
+  childId: string,
+  date: LocalDate,
+): LocalDate | null {
+  return getScalar(
+    database,
+    `SELECT MAX(date) FROM effectiveTransactions
+     WHERE childId = ? AND date > ? AND amountMinor < 0 AND category <> 'correction'`,
+    [childId, date],
+  );
+}
+
 /** Newest first. */
 export function listEffectiveTransactionsAfter(
   database: Database,
@@ -27,7 +41,7 @@ export function listEffectiveTransactionsAfter(
   date: LocalDate,
 ): StreakTransaction[] {
   return database.getAllSync(
-    `SELECT amountMinor, category, date FROM effectiveTransactions
+    `SELECT amountMinor, date FROM effectiveTransactions
      WHERE childId = ? AND date > ? ORDER BY date DESC, sequence DESC`,
     [childId, date],
   );

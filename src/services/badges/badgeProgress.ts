@@ -5,6 +5,7 @@ import { toMinorUnits } from "../../domain/money";
 import { countSavingStreakDays } from "../../domain/savingStreak";
 import {
   countEffectiveTransactions,
+  findLastSpendingDateAfter,
   hasEffectiveCredit,
   listEffectiveTransactionsAfter,
 } from "../../repositories/effectiveTransactions";
@@ -14,7 +15,9 @@ import { getToday, type ServiceContext } from "../context";
 
 function getSavingStreakDays(context: ServiceContext, child: Child, maxDayCount: number): number {
   const today = getToday(context);
-  const earliestDate = getLaterDate(shiftDate(today, -maxDayCount), toLocalDate(child.createdAt));
+  const windowStartDate = getLaterDate(shiftDate(today, -maxDayCount), toLocalDate(child.createdAt));
+  const earliestDate =
+    findLastSpendingDateAfter(context.database, child.id, windowStartDate) ?? windowStartDate;
   const transactions = listEffectiveTransactionsAfter(context.database, child.id, earliestDate);
   return countSavingStreakDays(transactions, child.balanceMinor, earliestDate, today);
 }
