@@ -6,6 +6,8 @@ body,
 
 body {
   overflow: hidden;
+  /* Fractional glyph advances, as on a phone. */
+  text-rendering: geometricPrecision;
 }
 
 #root {
@@ -43,6 +45,11 @@ body > div[style*="safe-area-inset-top"] {
 /* A phone's scroll indicators take no width. */
 * {
   scrollbar-width: none;
+}
+
+button,
+input {
+  text-rendering: inherit;
 }
 
 /* Resembles the compact picker of iOS. */

@@ -15,7 +15,7 @@ export function ScenarioSection(): ReactElement {
         ))}
       </div>
       <p>
-        Demo parent PIN <kbd>{DEMO_PIN}</kbd>
+        Demo PIN, for the parent and Zara <kbd>{DEMO_PIN}</kbd>
       </p>
     </PanelSection>
   );

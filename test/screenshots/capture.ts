@@ -7,13 +7,14 @@ const RENDER_DELAY_MS = 150;
 
 /** Saves the current state in light and dark. */
 async function saveScreenshots(page: Page, name: string, inspectScheme?: () => Promise<void>) {
-  for (const colorScheme of ["dark", "light"] as const) {
+  for (const colorScheme of ["light", "dark"] as const) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(RENDER_DELAY_MS);
     const path = `screenshots/${test.info().project.name}-${colorScheme}/${name}.png`;
     await page.screenshot({ path, animations: "disabled" });
     await inspectScheme?.();
   }
+  await page.emulateMedia({ colorScheme: "light" });
 }
 
 /** Captures a transient state, by stopping the page's timers `elapsedMs` after `action`. */

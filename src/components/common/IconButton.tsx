@@ -33,7 +33,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={[
         styles.button,
-        variant === "round" && [styles.round, { backgroundColor: colors.card, boxShadow: shadows.card }],
+        variant === "round" && [styles.round, { backgroundColor: colors.raised, boxShadow: shadows.card }],
         variant === "tonal" && { backgroundColor: tones[tone].background },
         variant === "plain" && styles.plain,
       ]}
