@@ -1,3 +1,4 @@
+import { decodeHTML, decodeHTMLAttribute } from "entities/decode";
 import { Parser, type Handler } from "htmlparser2";
 import { yieldToEventLoop } from "../yieldToEventLoop";
 
@@ -25,7 +26,8 @@ type ElementVisitor = (element: PageElement) => void;
 /** Visits each element in document order without building a tree, and yields between time slices. */
 export async function parsePage(html: string, visitElement: ElementVisitor): Promise<void> {
   const cursor = new ElementCursor(visitElement);
-  const parser = new Parser(cursor);
+  // Only the values that are read are decoded. Decoding a large JSON attribute builds a string piece by piece.
+  const parser = new Parser(cursor, { decodeEntities: false });
   let sliceStartTime = performance.now();
   // parser.end() is not called: it would close an element that the size limit cut, and read "149" as "14".
   for (let index = 0; index < html.length && cursor.depth <= MAX_DEPTH; index += CHUNK_LENGTH) {
@@ -60,7 +62,7 @@ class ElementCursor implements PageElement, Partial<Handler> {
 
   getAttribute(name: string): string {
     const value = this.attributes[name];
-    return value === undefined || value.length > MAX_VALUE_LENGTH ? "" : value.trim();
+    return value === undefined || value.length > MAX_VALUE_LENGTH ? "" : decodeHTMLAttribute(value).trim();
   }
 
   hasAttribute(name: string): boolean {
@@ -74,10 +76,12 @@ class ElementCursor implements PageElement, Partial<Handler> {
   captureText(callback: (text: string) => void, maxLength = MAX_VALUE_LENGTH): void {
     if (this.captures.length >= MAX_NESTED_CAPTURE_COUNT) return;
     const capture = { depth: this.depth, text: "", maxLength };
+    const isCode = this.isInScriptOrStyle;
     this.captures.push(capture);
     this.onClose(() => {
       this.captures.pop();
-      callback(capture.text.slice(0, maxLength).trim());
+      const text = capture.text.slice(0, maxLength);
+      callback((isCode ? text : decodeHTML(text)).trim());
     });
   }
 
