@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useAppStore } from "../hooks/useAppStore";
-import { RecoveryCodeStep } from "../screens/shared/RecoveryCodeStep";
+import { RecoveryCodeStep } from "../screens/common/RecoveryCodeStep";
 import { hasHousehold } from "../services/household/setup";
 import { useTheme } from "../theme/useTheme";
 import { ChildNavigator } from "./ChildNavigator";

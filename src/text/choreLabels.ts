@@ -4,11 +4,9 @@ import type { Formatter } from "./createFormatter";
 
 export const REPEAT_LABELS: Record<ChoreRepeat, string> = { none: "Once", daily: "Daily", weekly: "Weekly" };
 
-/** `€1.00 · Daily` */
+/** `€1.00 daily` */
 export function describeReward({ rewardMinor, repeat }: Chore, { formatMoney }: Formatter): string {
-  return repeat === "none"
-    ? formatMoney(rewardMinor)
-    : `${formatMoney(rewardMinor)} · ${REPEAT_LABELS[repeat]}`;
+  return repeat === "none" ? formatMoney(rewardMinor) : `${formatMoney(rewardMinor)} ${repeat}`;
 }
 
 /** The date of the chore's latest change of status. */

@@ -1,7 +1,7 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { BackHandler, Platform } from "react-native";
-import { ChoosePinStep } from "../../src/screens/shared/ChoosePinStep";
+import { ChoosePinStep } from "../../src/screens/common/ChoosePinStep";
 import { renderWithProviders } from "./renderWithProviders";
 
 describe("ChoosePinStep", () => {

@@ -55,7 +55,7 @@ describe("the chore form", () => {
     await pressButton("Save chore");
 
     expect(screen.getByText("Feed the pet")).toBeOnTheScreen();
-    expect(screen.getByText("Mia · €0.50 · Daily")).toBeOnTheScreen();
+    expect(screen.getByText("Mia · €0.50 daily")).toBeOnTheScreen();
   });
 
   it("requires a child", async () => {

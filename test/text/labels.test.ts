@@ -90,7 +90,7 @@ describe("payment labels", () => {
 describe("chore labels", () => {
   it.each([
     ["none", "€1.00"],
-    ["weekly", "€1.00 · Weekly"],
+    ["weekly", "€1.00 weekly"],
   ])("describes the reward with repeat %s as %j", (repeat, expectedText) => {
     expect(describeReward({ rewardMinor: 100, repeat }, formatter)).toBe(expectedText);
   });

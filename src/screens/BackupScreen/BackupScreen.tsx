@@ -4,7 +4,7 @@ import { ProgressOverlay } from "../../components/common/ProgressOverlay";
 import { FieldError } from "../../components/forms/FieldError";
 import { useCommand } from "../../hooks/useCommand";
 import { shareBackup } from "../../services/backup/shareBackup";
-import { VerifyPinStep } from "../shared/VerifyPinStep";
+import { VerifyPinStep } from "../common/VerifyPinStep";
 
 export function BackupScreen(): ReactElement {
   const navigation = useNavigation();

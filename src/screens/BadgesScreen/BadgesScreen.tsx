@@ -14,7 +14,7 @@ import { useQuery } from "../../hooks/useQuery";
 import type { ScreenProps } from "../../navigation/routes";
 import { getBadges } from "../../services/badges/badges";
 import { getChildOverview } from "../../services/children/childQueries";
-import { ChildScopedHeader } from "../shared/ChildScopedHeader";
+import { ChildScopedHeader } from "../common/ChildScopedHeader";
 
 export function BadgesScreen({ route }: ScreenProps<"Badges">): ReactElement {
   const { childId } = route.params;

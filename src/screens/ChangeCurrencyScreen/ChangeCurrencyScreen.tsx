@@ -3,7 +3,7 @@ import { Screen } from "../../components/common/Screen";
 import { CurrencyList } from "../../components/settings/CurrencyList";
 import { useFormatter } from "../../hooks/useFormatter";
 import { BackHeader } from "../../navigation/BackHeader";
-import { VerifyPinStep } from "../shared/VerifyPinStep";
+import { VerifyPinStep } from "../common/VerifyPinStep";
 import { CurrencyChangeSheet } from "./CurrencyChangeSheet";
 
 export function ChangeCurrencyScreen(): ReactElement {

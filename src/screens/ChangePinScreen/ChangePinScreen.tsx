@@ -2,8 +2,8 @@ import { useState, type ReactElement } from "react";
 import { useCloseWithToast } from "../../hooks/useCloseWithToast";
 import { useCommand } from "../../hooks/useCommand";
 import { changeParentPin } from "../../services/auth/pins";
-import { ChoosePinStep } from "../shared/ChoosePinStep";
-import { VerifyPinStep } from "../shared/VerifyPinStep";
+import { ChoosePinStep } from "../common/ChoosePinStep";
+import { VerifyPinStep } from "../common/VerifyPinStep";
 
 export function ChangePinScreen(): ReactElement {
   const [currentPin, setCurrentPin] = useState<string | null>(null);

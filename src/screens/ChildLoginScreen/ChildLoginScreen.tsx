@@ -4,7 +4,7 @@ import { useAppStore } from "../../hooks/useAppStore";
 import { useCommand } from "../../hooks/useCommand";
 import type { ScreenProps } from "../../navigation/routes";
 import { logInAsChild } from "../../services/auth/sessions";
-import { VerifyPinStep } from "../shared/VerifyPinStep";
+import { VerifyPinStep } from "../common/VerifyPinStep";
 
 export function ChildLoginScreen({ route }: ScreenProps<"ChildLogin">): ReactElement {
   const { profile } = route.params;

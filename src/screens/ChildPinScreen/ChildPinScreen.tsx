@@ -5,8 +5,8 @@ import { useCommand } from "../../hooks/useCommand";
 import { useQuery } from "../../hooks/useQuery";
 import type { ScreenProps } from "../../navigation/routes";
 import { changeChildPin, hasChildPin } from "../../services/auth/pins";
-import { ChoosePinStep } from "../shared/ChoosePinStep";
-import { VerifyPinStep } from "../shared/VerifyPinStep";
+import { ChoosePinStep } from "../common/ChoosePinStep";
+import { VerifyPinStep } from "../common/VerifyPinStep";
 
 export function ChildPinScreen({ route }: ScreenProps<"ChildPin">): ReactElement {
   const { childId, isRemoval } = route.params;

@@ -8,7 +8,7 @@ import { useAppStore } from "../../hooks/useAppStore";
 import { useCommand } from "../../hooks/useCommand";
 import { BackHeader } from "../../navigation/BackHeader";
 import { eraseAllData } from "../../services/household/erase";
-import { VerifyPinStep } from "../shared/VerifyPinStep";
+import { VerifyPinStep } from "../common/VerifyPinStep";
 
 export function EraseScreen(): ReactElement {
   const navigation = useNavigation();

@@ -15,7 +15,7 @@ import {
   type TransactionCategory,
 } from "../../domain/transaction";
 import type { ScreenProps } from "../../navigation/routes";
-import { ChildScopedHeader } from "../shared/ChildScopedHeader";
+import { ChildScopedHeader } from "../common/ChildScopedHeader";
 import { useLedgerScreen } from "./useLedgerScreen";
 
 const CATEGORY_OPTIONS: ChoiceOption<TransactionCategory | null>[] = [

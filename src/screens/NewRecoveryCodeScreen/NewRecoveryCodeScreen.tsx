@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { useCommand } from "../../hooks/useCommand";
 import { replaceRecoveryCode } from "../../services/auth/recovery";
-import { RecoveryCodeStep } from "../shared/RecoveryCodeStep";
-import { VerifyPinStep } from "../shared/VerifyPinStep";
+import { RecoveryCodeStep } from "../common/RecoveryCodeStep";
+import { VerifyPinStep } from "../common/VerifyPinStep";
 
 export function NewRecoveryCodeScreen(): ReactElement {
   const navigation = useNavigation();

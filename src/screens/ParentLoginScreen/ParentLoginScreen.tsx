@@ -8,7 +8,7 @@ import { useAppStore } from "../../hooks/useAppStore";
 import { useCommand } from "../../hooks/useCommand";
 import { useCompactLayout } from "../../hooks/useCompactLayout";
 import { logInAsParent } from "../../services/auth/sessions";
-import { VerifyPinStep } from "../shared/VerifyPinStep";
+import { VerifyPinStep } from "../common/VerifyPinStep";
 
 export function ParentLoginScreen(): ReactElement {
   const navigation = useAppNavigation();

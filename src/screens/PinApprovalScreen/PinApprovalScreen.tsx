@@ -13,7 +13,7 @@ import { BackHeader } from "../../navigation/BackHeader";
 import type { ScreenProps } from "../../navigation/routes";
 import { approveRequestWithPin, declineRequestWithPin } from "../../services/requests/requestDecisions";
 import type { PendingRequest } from "../../services/requests/requestQueries";
-import { VerifyPinStep } from "../shared/VerifyPinStep";
+import { VerifyPinStep } from "../common/VerifyPinStep";
 
 /** A parent decides one request inside the child's session. */
 export function PinApprovalScreen({ route }: ScreenProps<"PinApproval">): ReactElement {

@@ -7,7 +7,7 @@ import { Screen } from "../../components/common/Screen";
 import { TextField } from "../../components/forms/TextField";
 import { useCompactLayout } from "../../hooks/useCompactLayout";
 import { BackHeader } from "../../navigation/BackHeader";
-import { ChoosePinStep } from "../shared/ChoosePinStep";
+import { ChoosePinStep } from "../common/ChoosePinStep";
 import { useRecoverPinScreen } from "./useRecoverPinScreen";
 
 export function RecoverPinScreen(): ReactElement {

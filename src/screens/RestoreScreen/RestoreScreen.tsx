@@ -3,8 +3,8 @@ import { ProgressOverlay } from "../../components/common/ProgressOverlay";
 import { useCloseWithToast } from "../../hooks/useCloseWithToast";
 import { useCommand } from "../../hooks/useCommand";
 import { restoreBackup } from "../../services/backup/restoreBackup";
-import { ChooseBackupStep } from "../shared/ChooseBackupStep";
-import { VerifyPinStep } from "../shared/VerifyPinStep";
+import { ChooseBackupStep } from "../common/ChooseBackupStep";
+import { VerifyPinStep } from "../common/VerifyPinStep";
 
 export function RestoreScreen(): ReactElement {
   const [pin, setPin] = useState<string | null>(null);

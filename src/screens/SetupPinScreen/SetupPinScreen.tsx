@@ -3,7 +3,7 @@ import { useAppStore } from "../../hooks/useAppStore";
 import { useCommand } from "../../hooks/useCommand";
 import type { ScreenProps } from "../../navigation/routes";
 import { createHousehold } from "../../services/household/setup";
-import { ChoosePinStep } from "../shared/ChoosePinStep";
+import { ChoosePinStep } from "../common/ChoosePinStep";
 
 export function SetupPinScreen({ route }: ScreenProps<"SetupPin">): ReactElement {
   const acceptCredentials = useAppStore((state) => state.acceptCredentials);

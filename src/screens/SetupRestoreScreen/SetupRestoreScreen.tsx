@@ -4,8 +4,8 @@ import type { Backup } from "../../domain/backup/backup";
 import { useAppStore } from "../../hooks/useAppStore";
 import { useCommand } from "../../hooks/useCommand";
 import { createHouseholdFromBackup } from "../../services/backup/restoreBackup";
-import { ChooseBackupStep } from "../shared/ChooseBackupStep";
-import { ChoosePinStep } from "../shared/ChoosePinStep";
+import { ChooseBackupStep } from "../common/ChooseBackupStep";
+import { ChoosePinStep } from "../common/ChoosePinStep";
 
 export function SetupRestoreScreen(): ReactElement {
   const [backup, setBackup] = useState<Backup | null>(null);

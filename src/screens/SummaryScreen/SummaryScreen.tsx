@@ -9,7 +9,7 @@ import { Screen } from "../../components/common/Screen";
 import { shiftMonth } from "../../domain/localDate";
 import { useFormatter } from "../../hooks/useFormatter";
 import type { ScreenProps } from "../../navigation/routes";
-import { ChildScopedHeader } from "../shared/ChildScopedHeader";
+import { ChildScopedHeader } from "../common/ChildScopedHeader";
 import { useSummaryScreen } from "./useSummaryScreen";
 
 export function SummaryScreen({ route }: ScreenProps<"Summary">): ReactElement {

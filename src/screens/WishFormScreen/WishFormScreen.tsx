@@ -15,7 +15,7 @@ import { useCompactLayout } from "../../hooks/useCompactLayout";
 import { useDisclosure } from "../../hooks/useDisclosure";
 import type { ScreenProps } from "../../navigation/routes";
 import { getFieldError } from "../../text/errorMessages";
-import { RemoveWishSheet } from "../shared/RemoveWishSheet";
+import { RemoveWishSheet } from "../common/RemoveWishSheet";
 import { ShopLink } from "./ShopLink";
 import { useWishFormScreen } from "./useWishFormScreen";
 

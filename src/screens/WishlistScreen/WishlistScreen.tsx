@@ -12,8 +12,8 @@ import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useIsParent } from "../../hooks/useIsParent";
 import type { ScreenProps } from "../../navigation/routes";
 import { LIST_CONTENT_STYLE } from "../../theme/layout";
-import { ChildScopedHeader } from "../shared/ChildScopedHeader";
-import { RemoveWishSheet } from "../shared/RemoveWishSheet";
+import { ChildScopedHeader } from "../common/ChildScopedHeader";
+import { RemoveWishSheet } from "../common/RemoveWishSheet";
 import { useWishlistScreen, type WishlistRow } from "./useWishlistScreen";
 
 export function WishlistScreen({ route }: ScreenProps<"Wishlist">): ReactElement {
