@@ -44,6 +44,10 @@ export interface Chore {
 
 const INTERVAL_DAYS = { none: 0, daily: 1, weekly: 7 };
 
+export function hasSuccessor(chore: Chore): boolean {
+  return chore.successorDate !== null;
+}
+
 export function isChoreAvailable(chore: Chore, today: LocalDate): boolean {
   return chore.status === "open" && chore.availableDate <= today;
 }

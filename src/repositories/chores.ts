@@ -1,6 +1,6 @@
 import type { Database, SqlValue } from "../adapters/Database";
 import type { Chore, ChoreStatus } from "../domain/chore";
-import { deleteRow, getRow, getScalar, insertRows, updateRow } from "./sql";
+import { deleteRow, getRow, insertRows, updateRow } from "./sql";
 
 export interface DecidedChore extends Chore {
   /** False for a rejected chore, and for an approved one whose payment was reversed. */
@@ -42,10 +42,6 @@ export function listDecidedChores(
     [...parameters, limit],
   );
   return rows.map((row) => ({ ...row, isPaid: Boolean(row.isPaid) }));
-}
-
-export function countFinishedChores(database: Database): number {
-  return getScalar(database, "SELECT COUNT(*) FROM chores WHERE status = 'finished'", []);
 }
 
 export function insertChores(database: Database, chores: Chore[]): void {

@@ -1,6 +1,6 @@
 import type { Database } from "../adapters/Database";
 import type { SpendRequest } from "../domain/spendRequest";
-import { getRow, getScalar, insertRows, updateRow } from "./sql";
+import { getRow, insertRows, updateRow } from "./sql";
 
 export interface DecidedSpendRequest extends SpendRequest {
   /** False unless the request was approved and its deduction has not been reversed. */
@@ -43,10 +43,6 @@ export function listDecidedRequests(
   return rows.map((row) => ({ ...row, isPaid: Boolean(row.isPaid) }));
 }
 
-export function countPendingRequests(database: Database): number {
-  return getScalar(database, "SELECT COUNT(*) FROM spendRequests WHERE status = 'pending'", []);
-}
-
 export function insertSpendRequest(database: Database, request: SpendRequest): void {
   insertRows(database, "spendRequests", [request]);
 }
@@ -57,4 +53,8 @@ export function updateSpendRequest(
   changes: Partial<SpendRequest>,
 ): void {
   updateRow(database, "spendRequests", requestId, changes);
+}
+
+export function markSpendRequestCancelled(database: Database, requestId: string, decidedAt: number): void {
+  updateSpendRequest(database, requestId, { status: "cancelled", decidedAt });
 }

@@ -1,11 +1,11 @@
 import type { Notifier } from "../adapters/Notifier";
 import { planReminders, REMINDER_IDS, type Reminder } from "../domain/reminders";
-import { type ReminderSettings } from "../domain/reminderSettings";
+import type { ReminderSettings } from "../domain/reminderSettings";
 import { listAllowanceRules } from "../repositories/allowanceRules";
 import { listChildren } from "../repositories/children";
-import { countFinishedChores, listUndecidedChores } from "../repositories/chores";
+import { listUndecidedChores } from "../repositories/chores";
 import { readReminderSettings, writeReminderSettings } from "../repositories/deviceFlags";
-import { countPendingRequests } from "../repositories/spendRequests";
+import { countItemsAwaitingDecision } from "../repositories/inbox";
 import { assertParent } from "./auth/authorization";
 import { getTimestamp, type ServiceContext } from "./context";
 
@@ -26,7 +26,7 @@ function scheduleReminders(context: ServiceContext, settings: ReminderSettings):
     children: listChildren(database),
     allowancePlans: listAllowanceRules(database),
     openChores: listUndecidedChores(database, "open", null),
-    inboxCount: countPendingRequests(database) + countFinishedChores(database),
+    inboxCount: countItemsAwaitingDecision(database),
   };
   return replaceScheduledReminders(
     context.adapters.notifier,

@@ -1,7 +1,7 @@
 import pluralize from "pluralize";
 import { BADGE_TARGETS, type BadgeKey, type BadgeProgress } from "../domain/badge";
 import { toMinorUnits } from "../domain/money";
-import type { LockedBadge } from "../services/badges/badges";
+import type { LockedBadge } from "../services/badges/badgeProgress";
 import type { Formatter } from "./createFormatter";
 
 export const BADGE_NAMES: Record<BadgeKey, string> = {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { getProgressRatio, type BadgeUnlock } from "../../domain/badge";
 import { toLocalDate } from "../../domain/localDate";
 import { useFormatter } from "../../hooks/useFormatter";
-import type { LockedBadge } from "../../services/badges/badges";
+import type { LockedBadge } from "../../services/badges/badgeProgress";
 import { BADGE_NAMES, describeBadgeProgress } from "../../text/badgeLabels";
 import { SPACING } from "../../theme/layout";
 import { BadgeMedal } from "../artwork/BadgeMedal";

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 import { getProgressRatio } from "../../domain/badge";
 import { useCompactLayout } from "../../hooks/useCompactLayout";
 import { useFormatter } from "../../hooks/useFormatter";
-import type { LockedBadge } from "../../services/badges/badges";
+import type { LockedBadge } from "../../services/badges/badgeProgress";
 import type { ChildOverview } from "../../services/children/childQueries";
 import { BADGE_NAMES, describeNextStep } from "../../text/badgeLabels";
 import { SPACING } from "../../theme/layout";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import type { Chore } from "../../domain/chore";
+import { hasSuccessor, type Chore } from "../../domain/chore";
 import { useCompactLayout } from "../../hooks/useCompactLayout";
 import { useFormatter } from "../../hooks/useFormatter";
 import type { ChoreGroups } from "../../services/chores/choreQueries";
@@ -23,12 +23,13 @@ interface ChoreTilesProps {
 }
 
 /** Picture tiles for the young view. A tile keeps its position when its chore is finished. */
-export function ChoreTiles({ groups, onFinish, onRevert }: ChoreTilesProps): ReactElement {
+export function ChoreTiles({ groups, onFinish, onRevert }: ChoreTilesProps): ReactElement | null {
   // A finished chore with a successor would duplicate the successor's tile.
-  const finishedChores = groups.finished.filter((chore) => chore.successorDate === null);
+  const finishedChores = groups.finished.filter((chore) => !hasSuccessor(chore));
   const chores = [...groups.available, ...finishedChores].sort((first, second) =>
     first.title.localeCompare(second.title),
   );
+  if (chores.length === 0) return null;
   return (
     <Grid columnCount={2}>
       {chores.map((chore) =>

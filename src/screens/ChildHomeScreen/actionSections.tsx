@@ -27,9 +27,8 @@ export function GoalSection({ child, ageView }: ChildOverview): ReactElement {
   );
 }
 
-export function ChoreTilesSection({ child }: ChildOverview): ReactElement | null {
+export function ChoreTilesSection({ child }: ChildOverview): ReactElement {
   const { groups, finishOwnChore, revertOwnChore } = useOwnChores(child.id);
-  if (groups.available.length + groups.finished.length === 0) return null;
   return <ChoreTiles groups={groups} onFinish={finishOwnChore} onRevert={revertOwnChore} />;
 }
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { ConfirmSheet } from "../../components/common/ConfirmSheet";
-import type { Chore } from "../../domain/chore";
+import { hasSuccessor, type Chore } from "../../domain/chore";
 import { useCommand } from "../../hooks/useCommand";
 import { removeChore } from "../../services/chores/choreCommands";
 
-function describeRemoval({ status, repeat, successorDate }: Chore): string {
+function describeRemoval(chore: Chore): string {
   const payment =
-    status === "approved" ? "The money already paid stays in the pot." : "Nothing will be paid for it.";
-  return repeat !== "none" && successorDate === null ? `${payment} It will stop repeating.` : payment;
+    chore.status === "approved" ? "The money already paid stays in the pot." : "Nothing will be paid for it.";
+  return chore.repeat !== "none" && !hasSuccessor(chore) ? `${payment} It will stop repeating.` : payment;
 }
 
 export function RemoveChoreSheet({ chore, onClose }: { chore: Chore; onClose(): void }): ReactElement {

@@ -10,7 +10,7 @@ import { EmptyState } from "../../components/common/EmptyState";
 import { Screen } from "../../components/common/Screen";
 import { Section } from "../../components/common/Section";
 import { TabHeader } from "../../components/common/TabHeader";
-import type { Chore } from "../../domain/chore";
+import { hasSuccessor, type Chore } from "../../domain/chore";
 import { useFormatter } from "../../hooks/useFormatter";
 import { useOwnChores } from "../../hooks/useOwnChores";
 import { useQuery } from "../../hooks/useQuery";
@@ -67,9 +67,7 @@ export function MyChoresScreen({ route }: ScreenProps<"MyChores">): ReactElement
         </Section>
       )}
       <Section title={CHILD_LABELS[ageView].waitingLabel} isList>
-        {groups.finished
-          .filter((chore) => ageView !== "young" || chore.successorDate !== null)
-          .map(renderFinishedRow)}
+        {groups.finished.filter((chore) => ageView !== "young" || hasSuccessor(chore)).map(renderFinishedRow)}
       </Section>
       <InactiveChoreSections groups={groups} renderRow={renderRow} onShowMore={showOlderChores} />
     </Screen>

@@ -1,4 +1,10 @@
-import { BADGE_TARGETS, type BadgeKey, type BadgeProgress } from "../../domain/badge";
+import {
+  BADGE_KEYS,
+  BADGE_TARGETS,
+  type BadgeKey,
+  type BadgeProgress,
+  type BadgeUnlock,
+} from "../../domain/badge";
 import type { Child } from "../../domain/child";
 import { getLaterDate, shiftDate, toLocalDate } from "../../domain/localDate";
 import { toMinorUnits } from "../../domain/money";
@@ -13,6 +19,11 @@ import { getHousehold } from "../../repositories/households";
 import { countBoughtWishItems } from "../../repositories/wishItems";
 import { getToday, type ServiceContext } from "../context";
 
+export interface LockedBadge {
+  badgeKey: BadgeKey;
+  progress: BadgeProgress;
+}
+
 function getSavingStreakDays(context: ServiceContext, child: Child, maxDayCount: number): number {
   const today = getToday(context);
   const windowStartDate = getLaterDate(shiftDate(today, -maxDayCount), toLocalDate(child.createdAt));
@@ -22,7 +33,7 @@ function getSavingStreakDays(context: ServiceContext, child: Child, maxDayCount:
   return countSavingStreakDays(transactions, child.balanceMinor, earliestDate, today);
 }
 
-export function getBadgeProgress(context: ServiceContext, child: Child, badgeKey: BadgeKey): BadgeProgress {
+function getBadgeProgress(context: ServiceContext, child: Child, badgeKey: BadgeKey): BadgeProgress {
   const { database } = context;
   const target = BADGE_TARGETS[badgeKey];
   switch (badgeKey) {
@@ -43,4 +54,13 @@ export function getBadgeProgress(context: ServiceContext, child: Child, badgeKey
     case "thoughtful":
       return { current: countEffectiveTransactions(database, child.id, "spend"), target, unit: "count" };
   }
+}
+
+export function listLockedBadges(
+  context: ServiceContext,
+  child: Child,
+  unlocks: BadgeUnlock[],
+): LockedBadge[] {
+  const lockedKeys = BADGE_KEYS.filter((badgeKey) => unlocks.every((unlock) => unlock.badgeKey !== badgeKey));
+  return lockedKeys.map((badgeKey) => ({ badgeKey, progress: getBadgeProgress(context, child, badgeKey) }));
 }

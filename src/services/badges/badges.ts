@@ -1,20 +1,9 @@
-import {
-  BADGE_KEYS,
-  getProgressRatio,
-  type BadgeKey,
-  type BadgeProgress,
-  type BadgeUnlock,
-} from "../../domain/badge";
+import { getProgressRatio, type BadgeUnlock } from "../../domain/badge";
 import { getBadgeUnlock, listBadgeUnlocks, updateBadgeUnlock } from "../../repositories/badgeUnlocks";
 import { assertOwner } from "../auth/authorization";
 import { getAuthorizedChild } from "../children/childQueries";
 import { getTimestamp, type ServiceContext } from "../context";
-import { getBadgeProgress } from "./badgeProgress";
-
-export interface LockedBadge {
-  badgeKey: BadgeKey;
-  progress: BadgeProgress;
-}
+import { listLockedBadges, type LockedBadge } from "./badgeProgress";
 
 interface BadgeCollection {
   /** In the order of unlocking. */
@@ -26,9 +15,9 @@ interface BadgeCollection {
 export function getBadges(context: ServiceContext, childId: string): BadgeCollection {
   const child = getAuthorizedChild(context, childId);
   const unlocked = listBadgeUnlocks(context.database, childId);
-  const locked = BADGE_KEYS.filter((badgeKey) => unlocked.every((unlock) => unlock.badgeKey !== badgeKey))
-    .map((badgeKey) => ({ badgeKey, progress: getBadgeProgress(context, child, badgeKey) }))
-    .sort((first, second) => getProgressRatio(second.progress) - getProgressRatio(first.progress));
+  const locked = listLockedBadges(context, child, unlocked).sort(
+    (first, second) => getProgressRatio(second.progress) - getProgressRatio(first.progress),
+  );
   return { unlocked, locked };
 }
 

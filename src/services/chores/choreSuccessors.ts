@@ -1,4 +1,4 @@
-import { getLatestPlausibleDate, getNextOccurrenceDate, type Chore } from "../../domain/chore";
+import { getLatestPlausibleDate, getNextOccurrenceDate, hasSuccessor, type Chore } from "../../domain/chore";
 import type { LocalDate } from "../../domain/localDate";
 import { insertChores, listUndecidedChores, updateChore } from "../../repositories/chores";
 import { createId, getToday, type ServiceContext } from "../context";
@@ -32,7 +32,7 @@ export function buildOpenChore(
 /** Does nothing for a chore that does not repeat or has had a successor. */
 export function createSuccessor(context: ServiceContext, chore: Chore): void {
   const successorDate = getNextOccurrenceDate(chore);
-  if (successorDate === null || chore.successorDate !== null) return;
+  if (successorDate === null || hasSuccessor(chore)) return;
   insertChores(context.database, [buildOpenChore(context, chore.childId, chore, successorDate)]);
   updateChore(context.database, chore.id, { successorDate });
 }

@@ -1,4 +1,4 @@
-import type { Chore } from "../../domain/chore";
+import { hasSuccessor, type Chore } from "../../domain/chore";
 import { ServiceError } from "../../domain/ServiceError";
 import { validateText } from "../../domain/text";
 import type { BalanceChange } from "../../domain/transaction";
@@ -48,7 +48,7 @@ export function revertFinishedChore(context: ServiceContext, choreId: string): v
   assertOwner(context.session, chore.childId);
   if (chore.status !== "finished") return;
   // Once a successor exists, reopening would leave two open occurrences of one chore.
-  if (chore.successorDate !== null) deleteChore(context.database, choreId);
+  if (hasSuccessor(chore)) deleteChore(context.database, choreId);
   else updateChore(context.database, choreId, { status: "open", finishedAt: null });
 }
 

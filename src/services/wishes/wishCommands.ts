@@ -1,7 +1,11 @@
 import { findProductUrl } from "../../domain/productPage/productUrl";
 import { validateText } from "../../domain/text";
 import { assertWishItemActive, type WishItem } from "../../domain/wishItem";
-import { findPendingRequestForWishItem, updateSpendRequest } from "../../repositories/spendRequests";
+import {
+  findPendingRequestForWishItem,
+  markSpendRequestCancelled,
+  updateSpendRequest,
+} from "../../repositories/spendRequests";
 import { getWishItem, insertWishItem, updateWishItem } from "../../repositories/wishItems";
 import { assertOwnerOrParent } from "../auth/authorization";
 import {
@@ -64,7 +68,7 @@ export function removeWishItem(context: ServiceContext, wishItemId: string): voi
     updateWishItem(database, wishItemId, { status: "removed", imageUri: null, priceMinor: null });
     const request = findPendingRequestForWishItem(database, wishItemId);
     if (request) {
-      updateSpendRequest(database, request.id, { status: "cancelled", decidedAt: getTimestamp(context) });
+      markSpendRequestCancelled(database, request.id, getTimestamp(context));
     }
   });
   deleteUnreferencedImages(context);
