@@ -1,11 +1,14 @@
 import { join } from "node:path";
 import { chromium } from "@playwright/test";
 import playwrightConfig from "../../playwright.config";
-import { ICON_VIEW_BOX_SIZE, ICONS } from "./icons/iconDefinitions";
-import { serializeElement } from "./icons/serializeSvg";
+import { ICON_VIEW_BOX_SIZE, ICONS } from "./iconDefinitions";
+import { serializeElement } from "./serializeSvg";
 
 const OUTPUT_DIRECTORY = "assets/images";
-const SVG_ATTRIBUTES = { viewBox: `0 0 ${ICON_VIEW_BOX_SIZE} ${ICON_VIEW_BOX_SIZE}`, style: "position: fixed; inset: 0" };
+const SVG_ATTRIBUTES = {
+  viewBox: `0 0 ${ICON_VIEW_BOX_SIZE} ${ICON_VIEW_BOX_SIZE}`,
+  style: "position: fixed; inset: 0",
+};
 
 async function writeIcons(): Promise<void> {
   const browser = await chromium.launch(playwrightConfig.use?.launchOptions);

@@ -1,5 +1,12 @@
-import { DARK_PINK, GREEN, LIGHT_BLUE, PINK, WHITE, YELLOW } from "../../../src/components/artwork/geometry/palette";
-import { getPolarPoint } from "../../../src/components/artwork/geometry/rays";
+import {
+  DARK_PINK,
+  GREEN,
+  LIGHT_BLUE,
+  PINK,
+  WHITE,
+  YELLOW,
+} from "../../../src/components/artwork/geometry/palette";
+import { getPolarPoint } from "../rays";
 import { fillCircle, fillRect, strokePath, type Point } from "../../../src/components/artwork/geometry/shape";
 import { fillHeart, fillStar } from "../../../src/components/artwork/geometry/symbols";
 import { animateNumber, animatePoint } from "../lottie/properties";
@@ -63,5 +70,11 @@ const SPARKLE_LAYERS = [-48, 38, 118, -112, 76, -20].map((angle, index) =>
 /** The centre stays empty for the medal, which the overlay draws. */
 export const BADGE_UNLOCK: Animation = {
   frameCount: FRAME_COUNT,
-  layers: [HALO_LAYER, createShockwaveLayer(CENTER, 170, BURST_FRAME), RAY_LAYER, ...CONFETTI_LAYERS, ...SPARKLE_LAYERS],
+  layers: [
+    HALO_LAYER,
+    createShockwaveLayer(CENTER, 170, BURST_FRAME),
+    RAY_LAYER,
+    ...CONFETTI_LAYERS,
+    ...SPARKLE_LAYERS,
+  ],
 };

@@ -1,5 +1,5 @@
 import { WHITE } from "../../../src/components/artwork/geometry/palette";
-import { getPolarPoint } from "../../../src/components/artwork/geometry/rays";
+import { getPolarPoint } from "../rays";
 import { strokeCircle, type Point } from "../../../src/components/artwork/geometry/shape";
 import { fillSparkle } from "../../../src/components/artwork/geometry/symbols";
 import { animateNumber, animatePoint } from "../lottie/properties";
@@ -26,7 +26,11 @@ export function createSparkleLayer(position: Point, scale: number, startFrame: n
     content: SPARKLE_SPRITE,
     startFrame,
     position,
-    scale: animatePoint([startFrame, [0, 0], "easeOut"], [startFrame + 8, [scale * 1.5, scale * 1.5]], [startFrame + 16, [scale, scale]]),
+    scale: animatePoint(
+      [startFrame, [0, 0], "easeOut"],
+      [startFrame + 8, [scale * 1.5, scale * 1.5]],
+      [startFrame + 16, [scale, scale]],
+    ),
     rotation: animateNumber([startFrame, -90, "easeOut"], [startFrame + 16, 0]),
   };
 }
@@ -42,7 +46,14 @@ interface Particle {
 }
 
 /** The particle decelerates away from `origin`, then falls and shrinks to nothing. */
-export function createParticleLayer({ sprite, origin, angle, distance, startFrame, frameCount }: Particle): Layer {
+export function createParticleLayer({
+  sprite,
+  origin,
+  angle,
+  distance,
+  startFrame,
+  frameCount,
+}: Particle): Layer {
   const [apexX, apexY] = getPolarPoint(origin, angle, distance);
   const apexFrame = startFrame + frameCount / 2;
   const endFrame = startFrame + frameCount;

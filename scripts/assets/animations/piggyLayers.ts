@@ -28,7 +28,11 @@ const SHADOW_LAYER: Layer = {
 
 const ROOT_LAYER: Layer = {
   anchor: GROUND_ANCHOR,
-  position: animatePoint([rejoin, GROUND_POSITION, "easeOut"], [JUMP_APEX_FRAME, [180, 296], "easeIn"], [land, GROUND_POSITION]),
+  position: animatePoint(
+    [rejoin, GROUND_POSITION, "easeOut"],
+    [JUMP_APEX_FRAME, [180, 296], "easeIn"],
+    [land, GROUND_POSITION],
+  ),
   scale: animatePoint(
     [0, [104, 94]],
     [windUp, [100, 100]],
@@ -79,7 +83,11 @@ export function createPiggyLayers(openExpression: Shape[]): Layer[] {
     ROOT_LAYER,
     createHalfLayer(RIGHT_HALF, 1),
     createHalfLayer([...LEFT_HALF, ...openExpression], -1),
-    { parent, content: PIGGY_BODY, opacity: animateNumber([burst, 100], [burst + 1, 0], [rejoin - 1, 0], [rejoin, 100]) },
+    {
+      parent,
+      content: PIGGY_BODY,
+      opacity: animateNumber([burst, 100], [burst + 1, 0], [rejoin - 1, 0], [rejoin, 100]),
+    },
     { parent, content: CRACK, startFrame: impact + 1, endFrame: burst + 1 },
     { parent, content: PIGGY_EXPRESSIONS.happy, endFrame: windUp },
     { parent, content: SURPRISED_EXPRESSION, startFrame: windUp, endFrame: swing + 2 },

@@ -1,7 +1,12 @@
 import { PINK, YELLOW } from "../../../src/components/artwork/geometry/palette";
 import { PIGGY_EXPRESSIONS } from "../../../src/components/artwork/geometry/piggy";
-import { getPolarPoint } from "../../../src/components/artwork/geometry/rays";
-import { fillRoundedPath, strokePath, type Point, type Shape } from "../../../src/components/artwork/geometry/shape";
+import { getPolarPoint } from "../rays";
+import {
+  fillRoundedPath,
+  strokePath,
+  type Point,
+  type Shape,
+} from "../../../src/components/artwork/geometry/shape";
 import { animateNumber, animatePoint } from "../lottie/properties";
 import type { Animation, Layer, Sprite } from "../lottie/serializeAnimation";
 import { createIncomingCoinLayers, createOutgoingCoinLayers } from "./coinLayers";
@@ -28,7 +33,12 @@ const HAMMER_LAYER: Layer = {
     [burst, 16, "easeOut"],
     [burst + 6, 60],
   ),
-  scale: animatePoint([0, [0, 0], "easeOut"], [windUp, [100, 100]], [burst - 1, [100, 100]], [burst + 6, [0, 0]]),
+  scale: animatePoint(
+    [0, [0, 0], "easeOut"],
+    [windUp, [100, 100]],
+    [burst - 1, [100, 100]],
+    [burst + 6, [0, 0]],
+  ),
 };
 
 const IMPACT_LAYER: Layer = {
@@ -53,7 +63,11 @@ const SHARD_LAYERS = [-62, -44, -26, -8, 14, 32, 48, 64].map((angle, index) =>
 
 const SPARKLE_LAYERS = [-100, -62, -30, 2, 34, 66, 112].map((angle, index) => {
   const isLarge = index % 2 === 1;
-  return createSparkleLayer(getPolarPoint(BURST_CENTER, angle, isLarge ? 142 : 126), isLarge ? 100 : 60, rejoin + index * 2);
+  return createSparkleLayer(
+    getPolarPoint(BURST_CENTER, angle, isLarge ? 142 : 126),
+    isLarge ? 100 : 60,
+    rejoin + index * 2,
+  );
 });
 
 function createSmashAnimation(coinLayers: Layer[], openExpression: Shape[]): Animation {

@@ -1,6 +1,29 @@
-import { BLUE, DARK_BLUE, DARK_RED, GOLD, HIGHLIGHT, INK, RED, WHITE, YELLOW } from "../../../src/components/artwork/geometry/palette";
-import { PIGGY_DETAIL_COLOR, PIGGY_EYES, PIGGY_PARTS, TORSO, TORSO_FILL } from "../../../src/components/artwork/geometry/piggy";
-import { fillEllipse, fillPath, fillRect, fillRoundedPath, strokePath, type Shape } from "../../../src/components/artwork/geometry/shape";
+import {
+  BLUE,
+  DARK_BLUE,
+  DARK_RED,
+  GOLD,
+  HIGHLIGHT,
+  INK,
+  RED,
+  WHITE,
+  YELLOW,
+} from "../../../src/components/artwork/geometry/palette";
+import {
+  PIGGY_DETAIL_COLOR,
+  PIGGY_EYES,
+  PIGGY_PARTS,
+  TORSO,
+  TORSO_FILL,
+} from "../../../src/components/artwork/geometry/piggy";
+import {
+  fillEllipse,
+  fillPath,
+  fillRect,
+  fillRoundedPath,
+  strokePath,
+  type Shape,
+} from "../../../src/components/artwork/geometry/shape";
 import { fillStar } from "../../../src/components/artwork/geometry/symbols";
 
 /** The tangent length, per unit of radius, of a cubic Bézier curve that approximates a quarter ellipse. */

@@ -41,7 +41,9 @@ function encodeOutline(outline: Outline): object[] {
     case "rect": {
       const { x, y, width, height, rx } = outline;
       const center = [x + width / 2, y + height / 2];
-      return [{ ty: "rc", p: encodeConstant(center), s: encodeConstant([width, height]), r: encodeConstant(rx) }];
+      return [
+        { ty: "rc", p: encodeConstant(center), s: encodeConstant([width, height]), r: encodeConstant(rx) },
+      ];
     }
   }
 }
@@ -63,7 +65,11 @@ function encodePrimitive({ outline, fill, stroke }: Primitive): object {
 function encodeShape(shape: Shape): object {
   if ("outline" in shape) return encodePrimitive(shape);
   const { x, y, rotation, scaleX, scaleY } = shape.transform;
-  return encodeGroup(encodeShapes(shape.shapes), { position: [x, y], scale: [scaleX * 100, scaleY * 100], rotation });
+  return encodeGroup(encodeShapes(shape.shapes), {
+    position: [x, y],
+    scale: [scaleX * 100, scaleY * 100],
+    rotation,
+  });
 }
 
 /** Lottie paints the first item on top, the reverse of SVG. */

@@ -46,7 +46,9 @@ export function parsePath(pathData: string): Contour[] {
     for (const segment of subpath.split(/(?=[a-z])/i)) {
       const command = segment.charAt(0);
       const argumentCount = ARGUMENT_COUNTS[command.toUpperCase()];
-      if (argumentCount === undefined) throw new Error(`Unsupported command ${command} in pathData ${pathData}`);
+      if (argumentCount === undefined) {
+        throw new Error(`Unsupported command ${command} in pathData ${pathData}`);
+      }
       const values = segment.match(/-?\d*\.?\d+/g)?.map(Number) ?? [];
       if (argumentCount === 0) {
         contour.c = true;

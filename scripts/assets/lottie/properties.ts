@@ -36,7 +36,10 @@ export function encodeConstant(value: unknown): object {
   return { a: 0, k: value };
 }
 
-function encodeSpatialTangents([, start, , controlPoint]: Keyframe<number | Point>, end: number | Point): object {
+function encodeSpatialTangents(
+  [, start, , controlPoint]: Keyframe<number | Point>,
+  end: number | Point,
+): object {
   if (controlPoint === undefined || typeof start === "number" || typeof end === "number") return {};
   return { to: subtractPoints(controlPoint, start), ti: subtractPoints(controlPoint, end) };
 }
@@ -46,7 +49,10 @@ function encodeProperty(property: Property<number | Point>): object {
   const keyframes = property.keyframes.map((keyframe, index) => {
     const [frame, value, easing = "easeInOut"] = keyframe;
     const nextKeyframe = property.keyframes[index + 1];
-    const interpolation = nextKeyframe && { ...EASINGS[easing], ...encodeSpatialTangents(keyframe, nextKeyframe[1]) };
+    const interpolation = nextKeyframe && {
+      ...EASINGS[easing],
+      ...encodeSpatialTangents(keyframe, nextKeyframe[1]),
+    };
     return { t: frame, s: [value].flat(), ...interpolation };
   });
   return { a: 1, k: keyframes };

@@ -33,7 +33,9 @@ export interface Animation {
 
 function encodeContent({ content, ...motion }: Layer): object {
   if (content === undefined) return { ty: LAYER_TYPES.null, ks: encodeMotion(motion) };
-  if (Array.isArray(content)) return { ty: LAYER_TYPES.shape, ks: encodeMotion(motion), shapes: encodeShapes(content) };
+  if (Array.isArray(content)) {
+    return { ty: LAYER_TYPES.shape, ks: encodeMotion(motion), shapes: encodeShapes(content) };
+  }
   return {
     ty: LAYER_TYPES.precomposition,
     ks: encodeMotion({ ...motion, anchor: SPRITE_CENTER }),
@@ -67,6 +69,14 @@ export function serializeAnimation({ frameCount, layers }: Animation): string {
     id,
     layers: encodeLayers([{ content: shapes, position: SPRITE_CENTER }], frameCount),
   }));
-  const header = { v: "5.7.0", fr: FRAME_RATE, ip: 0, op: frameCount, w: CANVAS_SIZE, h: CANVAS_SIZE, ddd: 0 };
+  const header = {
+    v: "5.7.0",
+    fr: FRAME_RATE,
+    ip: 0,
+    op: frameCount,
+    w: CANVAS_SIZE,
+    h: CANVAS_SIZE,
+    ddd: 0,
+  };
   return JSON.stringify({ ...header, assets, layers: encodeLayers(layers, frameCount) }, roundNumber);
 }

@@ -1,40 +1,49 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import type { BadgeKey } from "../../domain/badge";
 import { useTheme } from "../../theme/useTheme";
-import { Drawing } from "./Drawing";
-import { createMedal, type MedalColors } from "./geometry/medal";
-import { MEDAL_EMBLEMS, type EmblemColors } from "./geometry/medalEmblems";
-import { WHITE } from "./geometry/palette";
+import { Picture, type PictureSource } from "./Picture";
 
-const MEDAL_COLORS: Record<BadgeKey, MedalColors> = {
-  first_coin: { light: "#FFE07D", base: "#F5A011", dark: "#B85F05" },
-  saver_10: { light: "#8DF0BE", base: "#1DB677", dark: "#08784F" },
-  saver_50: { light: "#8EEDF5", base: "#16AECB", dark: "#09708F" },
-  saver_100: { light: "#E2D6FF", base: "#A888FF", dark: "#3D169E" },
-  goal_getter: { light: "#FFABA3", base: "#F4525F", dark: "#B5233F" },
-  helper: { light: "#A3CEFF", base: "#3D86F2", dark: "#1A50B5" },
-  patient_pig: { light: "#FFBFD8", base: "#F0609A", dark: "#B3225F" },
-  thoughtful: { light: "#EDB5FF", base: "#BE52E6", dark: "#7A1FA3" },
-};
-
-const EMBLEM_COLORS: EmblemColors = { highlight: WHITE, accent: "#FFDA6B", shade: "#F09A12" };
-
-const LOCKED_COLORS: Record<"light" | "dark", MedalColors & EmblemColors> = {
-  light: {
-    light: "#EEEDF6",
-    base: "#D3D2E2",
-    dark: "#B4B3C9",
-    highlight: WHITE,
-    accent: "#EEEDF6",
-    shade: "#9897B0",
+/** `light` and `dark` are the locked medal in each colour scheme. */
+const SOURCES: Record<BadgeKey, Record<"unlocked" | "light" | "dark", PictureSource>> = {
+  first_coin: {
+    unlocked: require("../../../assets/pictures/medals/first_coin-unlocked.webp"),
+    light: require("../../../assets/pictures/medals/first_coin-light.webp"),
+    dark: require("../../../assets/pictures/medals/first_coin-dark.webp"),
   },
-  dark: {
-    light: "#4F4A70",
-    base: "#3B365C",
-    dark: "#2C274B",
-    highlight: "#A5A1C0",
-    accent: "#85819F",
-    shade: "#5E5A7D",
+  saver_10: {
+    unlocked: require("../../../assets/pictures/medals/saver_10-unlocked.webp"),
+    light: require("../../../assets/pictures/medals/saver_10-light.webp"),
+    dark: require("../../../assets/pictures/medals/saver_10-dark.webp"),
+  },
+  saver_50: {
+    unlocked: require("../../../assets/pictures/medals/saver_50-unlocked.webp"),
+    light: require("../../../assets/pictures/medals/saver_50-light.webp"),
+    dark: require("../../../assets/pictures/medals/saver_50-dark.webp"),
+  },
+  saver_100: {
+    unlocked: require("../../../assets/pictures/medals/saver_100-unlocked.webp"),
+    light: require("../../../assets/pictures/medals/saver_100-light.webp"),
+    dark: require("../../../assets/pictures/medals/saver_100-dark.webp"),
+  },
+  goal_getter: {
+    unlocked: require("../../../assets/pictures/medals/goal_getter-unlocked.webp"),
+    light: require("../../../assets/pictures/medals/goal_getter-light.webp"),
+    dark: require("../../../assets/pictures/medals/goal_getter-dark.webp"),
+  },
+  helper: {
+    unlocked: require("../../../assets/pictures/medals/helper-unlocked.webp"),
+    light: require("../../../assets/pictures/medals/helper-light.webp"),
+    dark: require("../../../assets/pictures/medals/helper-dark.webp"),
+  },
+  patient_pig: {
+    unlocked: require("../../../assets/pictures/medals/patient_pig-unlocked.webp"),
+    light: require("../../../assets/pictures/medals/patient_pig-light.webp"),
+    dark: require("../../../assets/pictures/medals/patient_pig-dark.webp"),
+  },
+  thoughtful: {
+    unlocked: require("../../../assets/pictures/medals/thoughtful-unlocked.webp"),
+    light: require("../../../assets/pictures/medals/thoughtful-light.webp"),
+    dark: require("../../../assets/pictures/medals/thoughtful-dark.webp"),
   },
 };
 
@@ -44,14 +53,7 @@ interface BadgeMedalProps {
   size: number;
 }
 
-export const BadgeMedal = memo(function BadgeMedal({
-  badgeKey,
-  isUnlocked,
-  size,
-}: BadgeMedalProps): ReactElement {
-  const lockedColors = useTheme().isDark ? LOCKED_COLORS.dark : LOCKED_COLORS.light;
-  const colors = isUnlocked ? { ...MEDAL_COLORS[badgeKey], ...EMBLEM_COLORS } : lockedColors;
-  return (
-    <Drawing shapes={createMedal(colors, MEDAL_EMBLEMS[badgeKey](colors))} viewBoxSize={100} size={size} />
-  );
-});
+export function BadgeMedal({ badgeKey, isUnlocked, size }: BadgeMedalProps): ReactElement {
+  const lockedVariant = useTheme().isDark ? "dark" : "light";
+  return <Picture source={SOURCES[badgeKey][isUnlocked ? "unlocked" : lockedVariant]} size={size} />;
+}

@@ -7,9 +7,11 @@ import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { DARK_THEME } from "../../theme/colors";
 import { COLUMN_STYLE, MAX_COLUMN_WIDTH, SPACING } from "../../theme/layout";
 import { useEntranceStyle } from "../../theme/motion";
+import { PictureFill, type PictureSource } from "../artwork/Picture";
 import { Entrance } from "../common/Entrance";
-import { RadialGradientFill } from "../common/RadialGradientFill";
-import { RayBackdrop } from "./RayBackdrop";
+
+const BACKDROP: PictureSource = require("../../../assets/pictures/backdrops/celebration.webp");
+const RAYS: PictureSource = require("../../../assets/pictures/backdrops/rays.webp");
 
 const MIN_ARTWORK_SIZE = 130;
 /** The height kept for the text and the action at a font scale of 1. */
@@ -41,13 +43,12 @@ export function CelebrationLayout({
   return (
     <Animated.View role="dialog" aria-modal aria-label={announcement} style={[styles.overlay, entranceStyle]}>
       <StatusBar style="light" />
-      <RadialGradientFill
-        color={DARK_THEME.gradients.brand[0]}
-        ellipse={{ cx: 50, cy: 38, rx: 220, ry: 84 }}
-      />
+      <PictureFill source={BACKDROP} />
       <View style={[styles.content, { paddingTop: insets.top }]}>
         <View style={{ width: artworkSize, height: artworkSize }}>
-          <RayBackdrop />
+          <View style={styles.rays}>
+            <PictureFill source={RAYS} />
+          </View>
           {renderArtwork(artworkSize)}
         </View>
         <Entrance index={3} style={styles.textColumn}>
@@ -69,6 +70,7 @@ const styles = StyleSheet.create({
     backgroundColor: DARK_THEME.colors.background,
   },
   content: { flex: 1, alignItems: "center", justifyContent: "center" },
+  rays: { position: "absolute", inset: 0, pointerEvents: "none", transform: [{ scale: 2.1 }] },
   textColumn: { ...COLUMN_STYLE, flexShrink: 1 },
   text: { gap: SPACING.xs, paddingHorizontal: SPACING.gutter },
 });

@@ -9,7 +9,7 @@ import {
 } from "../../domain/child";
 import { RADII } from "../../theme/layout";
 import { useTheme } from "../../theme/useTheme";
-import { AvatarDrawing } from "../artwork/AvatarDrawing";
+import { AvatarPicture } from "../artwork/AvatarPicture";
 import { GradientFill } from "../common/GradientFill";
 import { PhotoButton } from "../forms/PhotoButton";
 import { PictureGrid } from "../forms/PictureGrid";
@@ -30,7 +30,7 @@ export function AppearanceFields({ appearance, onChange }: AppearanceFieldsProps
   function renderAvatar(icon: AvatarIcon, size: number): ReactElement {
     return (
       <View style={styles.circle}>
-        <AvatarDrawing icon={icon} size={size} />
+        <AvatarPicture icon={icon} size={size} />
       </View>
     );
   }

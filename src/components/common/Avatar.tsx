@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import type { ChildIdentity } from "../../domain/child";
 import { RADII } from "../../theme/layout";
 import { useTheme } from "../../theme/useTheme";
-import { AvatarDrawing } from "../artwork/AvatarDrawing";
+import { AvatarPicture } from "../artwork/AvatarPicture";
 import { StoredImage } from "./StoredImage";
 
 interface AvatarProps {
@@ -29,7 +29,7 @@ export function Avatar({ child, size = 44 }: AvatarProps): ReactElement {
       <View style={[styles.picture, { backgroundColor: tint }]}>
         <StoredImage
           fileName={child.avatarUri}
-          fallback={<AvatarDrawing icon={child.avatarIcon} size={pictureSize} />}
+          fallback={<AvatarPicture icon={child.avatarIcon} size={pictureSize} />}
           style={{ width: pictureSize, height: pictureSize }}
         />
       </View>

@@ -4,11 +4,11 @@ import type { ChildColor } from "../../domain/child";
 import { getGlowShadow, type Gradient } from "../../theme/colors";
 import { RADII, SPACING } from "../../theme/layout";
 import { useTheme } from "../../theme/useTheme";
+import { PictureFill, type PictureSource } from "../artwork/Picture";
 import { GradientFill } from "./GradientFill";
-import { RadialGradientFill } from "./RadialGradientFill";
 import { Surface, type SurfaceProps } from "./Surface";
 
-const GLOW_ELLIPSE = { cx: 82, cy: 60, rx: 42, ry: 90 };
+const GLOW: PictureSource = require("../../../assets/pictures/backdrops/card-glow.webp");
 
 interface GradientCardProps extends SurfaceProps {
   /** The brand gradient when absent. */
@@ -32,7 +32,7 @@ export function GradientCard({
     <Surface style={[styles.card, fillStyle, style]} {...surfaceProps}>
       <View style={styles.background}>
         <GradientFill gradient={gradient} />
-        <RadialGradientFill color={colors.onGradient} opacity={0.18} ellipse={GLOW_ELLIPSE} />
+        <PictureFill source={GLOW} />
       </View>
       {children}
     </Surface>

@@ -45,8 +45,7 @@ export function Screen({
   const bottomStyle = { paddingBottom: SPACING.md + (isInsideTabs ? TAB_BAR_OVERLAP : insets.bottom) };
 
   return (
-    <View style={styles.fill}>
-      <ScreenBackground />
+    <ScreenBackground>
       {/* Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad. */}
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, safeAreaStyle]}>
         {header ? <View style={styles.header}>{header}</View> : null}
@@ -64,7 +63,7 @@ export function Screen({
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </KeyboardAvoidingView>
-    </View>
+    </ScreenBackground>
   );
 }
 

@@ -1,18 +1,17 @@
-import { memo, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
 import { useTheme } from "../../theme/useTheme";
-import { RadialGradientFill } from "./RadialGradientFill";
+import { PictureFill, type PictureSource } from "../artwork/Picture";
 
-const TOP_ELLIPSE = { cx: 100, cy: 0, rx: 95, ry: 42 };
-const SIDE_ELLIPSE = { cx: 0, cy: 62, rx: 70, ry: 36 };
+const LIGHT_BACKGROUND: PictureSource = require("../../../assets/pictures/backdrops/screen-light.webp");
+const DARK_BACKGROUND: PictureSource = require("../../../assets/pictures/backdrops/screen-dark.webp");
 
-/** Fills its parent, behind the siblings that follow it. */
-export const ScreenBackground = memo(function ScreenBackground(): ReactElement {
-  const { colors } = useTheme();
+export function ScreenBackground({ children }: { children: ReactNode }): ReactElement {
+  const { isDark, colors } = useTheme();
   return (
-    <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}>
-      <RadialGradientFill color={colors.topTint} ellipse={TOP_ELLIPSE} />
-      <RadialGradientFill color={colors.sideTint} ellipse={SIDE_ELLIPSE} />
+    <View style={{ flex: 1, backgroundColor: colors.background }}>
+      <PictureFill source={isDark ? DARK_BACKGROUND : LIGHT_BACKGROUND} />
+      {children}
     </View>
   );
-});
+}

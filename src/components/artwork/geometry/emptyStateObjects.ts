@@ -1,6 +1,4 @@
-import { UPRIGHT_BROOM } from "./cleaningChores";
 import { COIN } from "./coin";
-import { PENCIL } from "./homeChores";
 import {
   BLUE,
   DARK_BLUE,
@@ -31,6 +29,7 @@ import {
   type Shape,
 } from "./shape";
 import { fillHeart, fillStar } from "./symbols";
+import { PENCIL, UPRIGHT_BROOM } from "./tools";
 
 // Each object stands on the origin, which is on the ground in front of the piggy.
 const GROUND_SHADOW = fillEllipse(0, 0, 44, 6, SHADOW);
