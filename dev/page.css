@@ -42,6 +42,13 @@ body > div[style*="safe-area-inset-top"] {
   }
 }
 
+/* A phone keeps the layout of a covered screen, where React Navigation's `display: none` discards it. */
+[aria-hidden="true"][style*="display: none"],
+[style*="z-index: -1"] > [aria-hidden="true"] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
 /* A phone's scroll indicators take no width. */
 * {
   scrollbar-width: none;

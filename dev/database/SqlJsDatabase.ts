@@ -63,8 +63,8 @@ export class SqlJsDatabase implements Database {
 
   /** sql.js reopens the connection to export it, which resets its settings. */
   exportBytes(): Uint8Array {
-    const settings = this.getFirstSync<Record<string, number>>(
-      "SELECT * FROM pragma_foreign_keys, pragma_cache_size",
+    const settings = this.getFirstSync<Record<string, SqlValue>>(
+      "SELECT * FROM pragma_foreign_keys, pragma_cache_size, pragma_locking_mode, pragma_journal_mode",
       [],
     );
     const fileBytes = this.connection.export();

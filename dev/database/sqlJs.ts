@@ -10,5 +10,6 @@ export async function loadSqlJs(): Promise<void> {
 
 export function openSqlJsConnection(fileBytes: Uint8Array | null): SqlJsConnection {
   if (sqlJs === null) throw new Error("openSqlJsConnection was called before loadSqlJs resolved");
-  return new sqlJs.Database(fileBytes);
+  // The emulated file system throws an exception internally each time that SQLite looks for a journal file.
+  return new sqlJs.Database(fileBytes).run("PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = MEMORY");
 }
