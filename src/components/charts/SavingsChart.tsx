@@ -22,6 +22,8 @@ interface SavingsChartProps {
   points: BalancePoint[];
   projection: SavingsProjection | null;
   childColor: ChildColor;
+  /** Zero until it has been measured. */
+  width: number;
 }
 
 function describePoint({ date, balanceMinor }: BalancePoint, formatter: Formatter): string {
@@ -30,10 +32,9 @@ function describePoint({ date, balanceMinor }: BalancePoint, formatter: Formatte
 }
 
 /** A touch reads out the nearest date and balance. */
-export function SavingsChart({ points, projection, childColor }: SavingsChartProps): ReactElement {
+export function SavingsChart({ points, projection, childColor, width }: SavingsChartProps): ReactElement {
   const formatter = useFormatter();
   const { hasLargeText } = useCompactLayout();
-  const [width, setWidth] = useState(0);
   const [touchX, setTouchX] = useState<number | null>(null);
   const geometry = useMemo(
     () => computeChartGeometry(points, projection?.points ?? [], width),
@@ -68,13 +69,7 @@ export function SavingsChart({ points, projection, childColor }: SavingsChartPro
         {readout ?? hint}
       </AppText>
       <GestureDetector gesture={gesture}>
-        <View
-          accessible
-          role="img"
-          aria-label={`Savings chart. ${description}`}
-          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-          style={styles.plot}
-        >
+        <View accessible role="img" aria-label={`Savings chart. ${description}`} style={styles.plot}>
           {width > 0 && (
             <SavingsPlot {...geometry} width={width} childColor={childColor} selectedPoint={selectedPoint} />
           )}

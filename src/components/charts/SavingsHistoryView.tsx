@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
 import type { ChildColor } from "../../domain/child";
 import type { HistoryRange } from "../../domain/historyRange";
 import type { SavingsHistory } from "../../hooks/useSavingsHistory";
@@ -21,9 +22,18 @@ interface SavingsHistoryViewProps {
 /** The chart with its range control. */
 export function SavingsHistoryView({ history, childColor }: SavingsHistoryViewProps): ReactElement {
   const { points, projection, range, setRange } = history;
+  const [width, setWidth] = useState(0);
   return (
     <>
-      <SavingsChart key={range} points={points} projection={projection} childColor={childColor} />
+      <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        <SavingsChart
+          key={range}
+          points={points}
+          projection={projection}
+          childColor={childColor}
+          width={width}
+        />
+      </View>
       <SegmentedControl
         accessibilityLabel="Chart range"
         options={RANGE_OPTIONS}
