@@ -1,7 +1,7 @@
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
-import type { ReactElement } from "react";
-import { useColorScheme } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { useColorScheme, useWindowDimensions } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { ErrorBoundary } from "./components/common/ErrorBoundary";
@@ -9,6 +9,7 @@ import { AdaptersContext, type AppAdapters } from "./hooks/useAdapters";
 import { AppStoreContext } from "./hooks/useAppStore";
 import { useSplashScreen } from "./hooks/useSplashScreen";
 import { useStartup } from "./hooks/useStartup";
+import { WindowSizeContext } from "./hooks/useWindowSize";
 import { AppShell } from "./navigation/AppShell";
 import { ErrorScreen } from "./screens/ErrorScreen/ErrorScreen";
 import { DARK_THEME, LIGHT_THEME } from "./theme/colors";
@@ -17,7 +18,6 @@ import { ThemeContext } from "./theme/useTheme";
 
 export function App({ adapters }: { adapters: AppAdapters }): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const theme = useColorScheme() === "dark" ? DARK_THEME : LIGHT_THEME;
   const { state, restartApp } = useStartup(adapters);
   const isReady = state.status !== "loading" && (areFontsLoaded || fontError !== null);
   useSplashScreen(isReady);
@@ -30,7 +30,7 @@ export function App({ adapters }: { adapters: AppAdapters }): ReactElement {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <AdaptersContext value={adapters}>
-          <ThemeContext value={theme}>
+          <DisplayProvider>
             <StatusBar style="auto" />
             {isReady && state.status === "failed" && renderError(state.error)}
             {isReady && state.status === "ready" && (
@@ -40,9 +40,19 @@ export function App({ adapters }: { adapters: AppAdapters }): ReactElement {
                 </AppStoreContext>
               </ErrorBoundary>
             )}
-          </ThemeContext>
+          </DisplayProvider>
         </AdaptersContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  );
+}
+
+function DisplayProvider({ children }: { children: ReactNode }): ReactElement {
+  const theme = useColorScheme() === "dark" ? DARK_THEME : LIGHT_THEME;
+  const windowSize = useWindowDimensions();
+  return (
+    <ThemeContext value={theme}>
+      <WindowSizeContext value={windowSize}>{children}</WindowSizeContext>
+    </ThemeContext>
   );
 }

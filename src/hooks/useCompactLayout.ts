@@ -1,4 +1,4 @@
-import { useWindowDimensions } from "react-native";
+import { useWindowSize } from "./useWindowSize";
 
 const MIN_REGULAR_WIDTH = 360;
 const MIN_REGULAR_HEIGHT = 760;
@@ -15,7 +15,7 @@ interface CompactLayout {
 }
 
 export function useCompactLayout(): CompactLayout {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowSize();
   return {
     isNarrow: width / fontScale < MIN_REGULAR_WIDTH,
     isShort: height - TEXT_HEIGHT * (fontScale - 1) < MIN_REGULAR_HEIGHT,

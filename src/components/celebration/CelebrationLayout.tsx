@@ -1,13 +1,15 @@
 import { StatusBar } from "expo-status-bar";
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useWindowSize } from "../../hooks/useWindowSize";
 import { DARK_THEME } from "../../theme/colors";
 import { COLUMN_STYLE, MAX_COLUMN_WIDTH, SPACING } from "../../theme/layout";
 import { useEntranceStyle } from "../../theme/motion";
 import { PictureFill, type PictureSource } from "../artwork/Picture";
+import { AfterFirstPaint } from "../common/AfterFirstPaint";
 import { Entrance } from "../common/Entrance";
 
 const BACKDROP: PictureSource = require("../../../assets/pictures/backdrops/celebration.webp");
@@ -33,7 +35,7 @@ export function CelebrationLayout({
   children,
   action,
 }: CelebrationLayoutProps): ReactElement {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowSize();
   const insets = useSafeAreaInsets();
   const entranceStyle = useEntranceStyle("fade");
   const availableHeight = height - insets.top - insets.bottom - RESERVED_HEIGHT * fontScale;
@@ -44,20 +46,22 @@ export function CelebrationLayout({
     <Animated.View role="dialog" aria-modal aria-label={announcement} style={[styles.overlay, entranceStyle]}>
       <StatusBar style="light" />
       <PictureFill source={BACKDROP} />
-      <View style={[styles.content, { paddingTop: insets.top }]}>
-        <View style={{ width: artworkSize, height: artworkSize }}>
-          <View style={styles.rays}>
-            <PictureFill source={RAYS} />
+      <AfterFirstPaint>
+        <View style={[styles.content, { paddingTop: insets.top }]}>
+          <View style={{ width: artworkSize, height: artworkSize }}>
+            <View style={styles.rays}>
+              <PictureFill source={RAYS} />
+            </View>
+            {renderArtwork(artworkSize)}
           </View>
-          {renderArtwork(artworkSize)}
+          <Entrance index={3} style={styles.textColumn}>
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
+              {children}
+            </ScrollView>
+          </Entrance>
         </View>
-        <Entrance index={3} style={styles.textColumn}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
-            {children}
-          </ScrollView>
-        </Entrance>
-      </View>
-      {action}
+        {action}
+      </AfterFirstPaint>
     </Animated.View>
   );
 }

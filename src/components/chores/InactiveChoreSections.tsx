@@ -5,8 +5,8 @@ import type { DecidedChore } from "../../repositories/chores";
 import type { ChoreGroups } from "../../services/chores/choreQueries";
 import { describeChoreDate } from "../../text/choreLabels";
 import { describeUpcomingDate } from "../../text/scheduleLabels";
-import { AfterFirstPaint } from "../common/AfterFirstPaint";
 import { Button } from "../common/Button";
+import { DeferredContent } from "../common/DeferredContent";
 import { Section } from "../common/Section";
 import { StatusPill } from "../common/StatusPill";
 import type { ChoreRowSlots } from "./ChoreRow";
@@ -39,7 +39,7 @@ export function InactiveChoreSections({
   }
 
   return (
-    <AfterFirstPaint>
+    <DeferredContent>
       <Section title="Coming back" isList>
         {groups.upcoming.map((chore) =>
           renderRow(chore, `Back ${describeUpcomingDate(chore.availableDate, formatter)}`),
@@ -52,6 +52,6 @@ export function InactiveChoreSections({
         {groups.approved.map(renderApprovedRow)}
       </Section>
       {groups.hasMoreDecided && <Button label="Show older chores" variant="text" onPress={onShowMore} />}
-    </AfterFirstPaint>
+    </DeferredContent>
   );
 }

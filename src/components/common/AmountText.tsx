@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from "react";
-import { Platform, StyleSheet, Text, useWindowDimensions, type LayoutChangeEvent } from "react-native";
+import { Platform, StyleSheet, Text, type LayoutChangeEvent } from "react-native";
+import { useWindowSize } from "../../hooks/useWindowSize";
 import { estimateAmountWidth } from "../../theme/estimateAmountWidth";
 import { getMaxFontScale, TYPOGRAPHY } from "../../theme/typography";
 import { useTheme } from "../../theme/useTheme";
@@ -22,7 +23,7 @@ export function AmountText({
   placeholderRange,
 }: AmountTextProps): ReactElement {
   const { colors } = useTheme();
-  const dimensions = useWindowDimensions();
+  const dimensions = useWindowSize();
   const fontScale = Math.min(dimensions.fontScale, getMaxFontScale(variant));
   // Android rounds a font size up to whole pixels.
   const roundingMargin = Platform.OS === "android" ? 1 / dimensions.scale : 0;

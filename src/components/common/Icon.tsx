@@ -1,5 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { getForegroundColor, type ForegroundColor } from "../../theme/colors";
 import { useTheme } from "../../theme/useTheme";
 
@@ -12,7 +12,7 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the label. */
-export function Icon({ name, size = 20, color = "text" }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, color = "text" }: IconProps): ReactElement {
   const theme = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={getForegroundColor(theme, color)} />;
-}
+});

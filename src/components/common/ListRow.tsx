@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useWindowSize } from "../../hooks/useWindowSize";
 import type { ForegroundColor } from "../../theme/colors";
 import { MIN_TOUCH_SIZE, SPACING } from "../../theme/layout";
 import type { TextVariant } from "../../theme/typography";
@@ -47,7 +48,7 @@ export function ListRow({
   actions,
   onPress,
 }: ListRowProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowSize();
   return (
     <View style={styles.row}>
       <Surface style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]} onPress={onPress}>

@@ -8,8 +8,11 @@ import {
   type StyleProp,
   type ViewStyle,
 } from "react-native";
+import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN_STYLE, SPACING, TAB_BAR_OVERLAP } from "../../theme/layout";
+import { useEntranceStyle } from "../../theme/motion";
+import { AfterFirstPaint } from "./AfterFirstPaint";
 import { FieldScrollView } from "./FieldScrollView";
 import { ScreenBackground } from "./ScreenBackground";
 
@@ -34,6 +37,7 @@ export function Screen({
   scrollRef,
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const fadeStyle = useEntranceStyle("fade");
   const isInsideTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const safeAreaStyle = {
     marginTop: Math.max(insets.top, SPACING.sm),
@@ -49,19 +53,23 @@ export function Screen({
       {/* Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad. */}
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, safeAreaStyle]}>
         {header ? <View style={styles.header}>{header}</View> : null}
-        {isScrollable ? (
-          <FieldScrollView
-            ref={scrollRef}
-            // Lets a hardware keyboard scroll a screen that holds only text.
-            tabIndex={0}
-            contentContainerStyle={[styles.content, !footer && bottomStyle, contentStyle]}
-          >
-            {children}
-          </FieldScrollView>
-        ) : (
-          <View style={[styles.fill, COLUMN_STYLE, contentStyle]}>{children}</View>
-        )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        <AfterFirstPaint>
+          <Animated.View style={[styles.fill, fadeStyle]}>
+            {isScrollable ? (
+              <FieldScrollView
+                ref={scrollRef}
+                // Lets a hardware keyboard scroll a screen that holds only text.
+                tabIndex={0}
+                contentContainerStyle={[styles.content, !footer && bottomStyle, contentStyle]}
+              >
+                {children}
+              </FieldScrollView>
+            ) : (
+              <View style={[styles.fill, COLUMN_STYLE, contentStyle]}>{children}</View>
+            )}
+            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </Animated.View>
+        </AfterFirstPaint>
       </KeyboardAvoidingView>
     </ScreenBackground>
   );

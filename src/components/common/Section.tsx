@@ -1,8 +1,11 @@
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import type { ButtonAction } from "./Button";
 import { Card } from "./Card";
 import { Column } from "./Flex";
 import { SectionHeader } from "./SectionHeader";
+
+/** Enough to fill a screen. The rest mount afterwards. */
+const INITIAL_CHILD_COUNT = 8;
 
 interface SectionProps {
   title: string;
@@ -14,11 +17,12 @@ interface SectionProps {
 }
 
 export function Section({ title, action, children, isList }: SectionProps): ReactElement | null {
+  const mountedChildren = children.slice(0, useDeferredValue(Infinity, INITIAL_CHILD_COUNT));
   if (children.length === 0) return null;
   return (
     <Column>
       <SectionHeader title={title} action={action} />
-      {isList ? <Card isList>{children}</Card> : children}
+      {isList ? <Card isList>{mountedChildren}</Card> : mountedChildren}
     </Column>
   );
 }

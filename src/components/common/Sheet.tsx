@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN_STYLE, RADII, SPACING } from "../../theme/layout";
 import { useEntranceStyle } from "../../theme/motion";
 import { useTheme } from "../../theme/useTheme";
+import { AfterFirstPaint } from "./AfterFirstPaint";
 import { AppText } from "./AppText";
 import { FieldScrollView } from "./FieldScrollView";
 import { GuardedPressable } from "./GuardedPressable";
@@ -43,31 +44,33 @@ export function Sheet({ title, children, footer, onClose }: SheetProps): ReactEl
       >
         <GuardedPressable tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
       </Animated.View>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.container, { paddingTop: insets.top + SPACING.sm }]}
-      >
-        <Animated.View style={[styles.column, slideStyle]}>
-          <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, panelStyle, dragStyle]}>
-            <GestureDetector gesture={gesture}>
-              <View collapsable={false} style={styles.header}>
-                <View style={[styles.handle, { backgroundColor: colors.placeholder }]} />
-                <View style={styles.titleRow}>
-                  <AppText role="heading" variant="title" numberOfLines={3} style={styles.title}>
-                    {title}
-                  </AppText>
-                  <IconButton icon="close" accessibilityLabel="Close" onPress={onClose} />
+      <AfterFirstPaint>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={[styles.container, { paddingTop: insets.top + SPACING.sm }]}
+        >
+          <Animated.View style={[styles.column, slideStyle]}>
+            <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, panelStyle, dragStyle]}>
+              <GestureDetector gesture={gesture}>
+                <View collapsable={false} style={styles.header}>
+                  <View style={[styles.handle, { backgroundColor: colors.placeholder }]} />
+                  <View style={styles.titleRow}>
+                    <AppText role="heading" variant="title" numberOfLines={3} style={styles.title}>
+                      {title}
+                    </AppText>
+                    <IconButton icon="close" accessibilityLabel="Close" onPress={onClose} />
+                  </View>
                 </View>
-              </View>
-            </GestureDetector>
-            <FieldScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-              {children}
-            </FieldScrollView>
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+              </GestureDetector>
+              <FieldScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+                {children}
+              </FieldScrollView>
+              {footer ? <View style={styles.footer}>{footer}</View> : null}
+            </Animated.View>
           </Animated.View>
-        </Animated.View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </AfterFirstPaint>
     </ModalLayer>
   );
 }

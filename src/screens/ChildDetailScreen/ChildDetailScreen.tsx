@@ -10,20 +10,21 @@ import { SectionHeader } from "../../components/common/SectionHeader";
 import { EmptyLedger } from "../../components/ledger/EmptyLedger";
 import { LedgerList } from "../../components/ledger/LedgerList";
 import { GoalCard } from "../../components/wishlist/GoalCard";
+import type { Child } from "../../domain/child";
 import { useAppNavigation } from "../../hooks/useAppNavigation";
 import { useCompactLayout } from "../../hooks/useCompactLayout";
+import { useQuery } from "../../hooks/useQuery";
+import { useSavingsHistory } from "../../hooks/useSavingsHistory";
 import { BackHeader } from "../../navigation/BackHeader";
 import type { ScreenProps } from "../../navigation/routes";
+import { getChildOverview } from "../../services/children/childQueries";
 import { PARENT_AGE_VIEW } from "../../text/ageViewLabels";
 import { useChildDetailScreen } from "./useChildDetailScreen";
 
 export function ChildDetailScreen({ route }: ScreenProps<"ChildDetail">): ReactElement {
   const { childId } = route.params;
   const { navigate } = useAppNavigation();
-  const { overview, history, wishes, ledger, selection, switchToChild } = useChildDetailScreen(childId);
-  const { child } = overview;
-  const { hasLargeText } = useCompactLayout();
-
+  const { child } = useQuery(getChildOverview, childId);
   const editButton = (
     <IconButton
       icon="create-outline"
@@ -31,9 +32,22 @@ export function ChildDetailScreen({ route }: ScreenProps<"ChildDetail">): ReactE
       onPress={() => navigate("ChildForm", { child })}
     />
   );
+  return (
+    <Screen isScrollable={false} header={<BackHeader title={child.name} trailing={editButton} />}>
+      <ChildDetailList child={child} />
+    </Screen>
+  );
+}
+
+function ChildDetailList({ child }: { child: Child }): ReactElement {
+  const childId = child.id;
+  const { navigate } = useAppNavigation();
+  const { wishes, ledger, selection, switchToChild } = useChildDetailScreen(childId);
+  const { hasLargeText } = useCompactLayout();
+
   const listHeader = (
     <Column>
-      <BalanceHistoryCard child={child} history={history} />
+      <BalanceHistory child={child} />
       <ButtonPair
         isPrimaryFirst
         primary={{
@@ -84,8 +98,11 @@ export function ChildDetailScreen({ route }: ScreenProps<"ChildDetail">): ReactE
     </Column>
   );
   return (
-    <Screen isScrollable={false} header={<BackHeader title={child.name} trailing={editButton} />}>
-      <LedgerList ledger={ledger} selection={selection} header={listHeader} emptyState={<EmptyLedger />} />
-    </Screen>
+    <LedgerList ledger={ledger} selection={selection} header={listHeader} emptyState={<EmptyLedger />} />
   );
+}
+
+/** Holds the chart's range, so that changing it does not render the list. */
+function BalanceHistory({ child }: { child: Child }): ReactElement {
+  return <BalanceHistoryCard child={child} history={useSavingsHistory(child.id)} />;
 }

@@ -4,14 +4,10 @@ import { useCommand } from "../../hooks/useCommand";
 import { useEntrySelection, type EntrySelection } from "../../hooks/useEntrySelection";
 import { usePagedLedger, type PagedLedger } from "../../hooks/usePagedLedger";
 import { useQuery } from "../../hooks/useQuery";
-import { useSavingsHistory, type SavingsHistory } from "../../hooks/useSavingsHistory";
 import { switchToChildSession } from "../../services/auth/sessions";
-import { getChildOverview, type ChildOverview } from "../../services/children/childQueries";
 import { getActiveWishes, type ActiveWish } from "../../services/wishes/wishQueries";
 
 interface ChildDetailScreenState {
-  overview: ChildOverview;
-  history: SavingsHistory;
   wishes: ActiveWish[];
   ledger: PagedLedger;
   selection: EntrySelection;
@@ -22,8 +18,6 @@ export function useChildDetailScreen(childId: string): ChildDetailScreenState {
   const setSession = useAppStore((state) => state.setSession);
   const sessionSwitch = useCommand(switchToChildSession, { onSuccess: setSession });
   return {
-    overview: useQuery(getChildOverview, childId),
-    history: useSavingsHistory(childId),
     wishes: useQuery(getActiveWishes, childId),
     ledger: usePagedLedger(childId, EMPTY_LEDGER_FILTER),
     selection: useEntrySelection(),

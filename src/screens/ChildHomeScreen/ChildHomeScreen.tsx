@@ -1,9 +1,9 @@
 import type { ComponentType, ReactElement } from "react";
-import { StandardBalanceCard } from "../../components/children/StandardBalanceCard";
 import { PaymentCoinsCard } from "../../components/children/PaymentCoinsCard";
+import { StandardBalanceCard } from "../../components/children/StandardBalanceCard";
 import { TeenBalanceCard } from "../../components/children/TeenBalanceCard";
 import { YoungBalanceCard } from "../../components/children/YoungBalanceCard";
-import { AfterFirstPaint } from "../../components/common/AfterFirstPaint";
+import { DeferredContent } from "../../components/common/DeferredContent";
 import { Entrance } from "../../components/common/Entrance";
 import { Column } from "../../components/common/Flex";
 import { Screen } from "../../components/common/Screen";
@@ -50,7 +50,7 @@ export function ChildHomeScreen({ route }: ScreenProps<"ChildHome">): ReactEleme
       <Entrance>
         <Column>
           {sections.slice(0, VISIBLE_SECTION_COUNT)}
-          <AfterFirstPaint>{sections.slice(VISIBLE_SECTION_COUNT)}</AfterFirstPaint>
+          <DeferredContent>{sections.slice(VISIBLE_SECTION_COUNT)}</DeferredContent>
         </Column>
       </Entrance>
     </Screen>

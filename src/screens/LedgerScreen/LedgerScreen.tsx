@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { EmptyState } from "../../components/common/EmptyState";
+import { DeferredContent } from "../../components/common/DeferredContent";
 import { Column } from "../../components/common/Flex";
 import { IconButton } from "../../components/common/IconButton";
 import { ProgressOverlay } from "../../components/common/ProgressOverlay";
@@ -7,8 +7,6 @@ import { Screen } from "../../components/common/Screen";
 import { ChoiceChips, type ChoiceOption } from "../../components/forms/ChoiceChips";
 import { SearchField } from "../../components/forms/SearchField";
 import { toCategoryOption } from "../../components/ledger/categoryStyles";
-import { EmptyLedger } from "../../components/ledger/EmptyLedger";
-import { LedgerList } from "../../components/ledger/LedgerList";
 import {
   EMPTY_LEDGER_FILTER,
   TRANSACTION_CATEGORIES,
@@ -16,6 +14,7 @@ import {
 } from "../../domain/transaction";
 import type { ScreenProps } from "../../navigation/routes";
 import { ChildScopedHeader } from "../common/ChildScopedHeader";
+import { FilteredLedger } from "./FilteredLedger";
 import { useLedgerScreen } from "./useLedgerScreen";
 
 const CATEGORY_OPTIONS: ChoiceOption<TransactionCategory | null>[] = [
@@ -24,8 +23,7 @@ const CATEGORY_OPTIONS: ChoiceOption<TransactionCategory | null>[] = [
 ];
 
 export function LedgerScreen({ route }: ScreenProps<"Ledger">): ReactElement {
-  const { filter, isFiltered, ledger, selection, isExporting, changeFilter, exportStatement } =
-    useLedgerScreen(route.params.childId);
+  const { filter, isExporting, changeFilter, exportStatement } = useLedgerScreen(route.params.childId);
   const exportButton = exportStatement && (
     <IconButton icon="share-outline" accessibilityLabel="Export a CSV statement" onPress={exportStatement} />
   );
@@ -47,18 +45,16 @@ export function LedgerScreen({ route }: ScreenProps<"Ledger">): ReactElement {
       />
     </Column>
   );
-  const emptyState = isFiltered ? (
-    <EmptyState
-      subject="search"
-      title="No entries match"
-      action={{ label: "Show everything", onPress: () => changeFilter(EMPTY_LEDGER_FILTER) }}
-    />
-  ) : (
-    <EmptyLedger />
-  );
   return (
     <Screen isScrollable={false} header={header}>
-      <LedgerList ledger={ledger} selection={selection} emptyState={emptyState} />
+      {/* The search field paints each keystroke before the list follows. */}
+      <DeferredContent>
+        <FilteredLedger
+          childId={route.params.childId}
+          filter={filter}
+          onClearFilter={() => changeFilter(EMPTY_LEDGER_FILTER)}
+        />
+      </DeferredContent>
       {isExporting && <ProgressOverlay label="Preparing the statement…" />}
     </Screen>
   );

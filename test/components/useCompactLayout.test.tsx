@@ -1,6 +1,6 @@
 import { renderHook } from "@testing-library/react-native";
-import { Dimensions } from "react-native";
 import { useCompactLayout } from "../../src/hooks/useCompactLayout";
+import { WindowSizeContext } from "../../src/hooks/useWindowSize";
 
 describe("useCompactLayout in a 390 by 844 window", () => {
   it.each([
@@ -8,8 +8,12 @@ describe("useCompactLayout in a 390 by 844 window", () => {
     [1.15, { isNarrow: true, isShort: false, hasLargeText: false }],
     [2, { isNarrow: true, isShort: true, hasLargeText: true }],
   ])("at fontScale %d returns %j", (fontScale, expectedLayout) => {
-    jest.spyOn(Dimensions, "get").mockReturnValue({ width: 390, height: 844, scale: 3, fontScale });
+    const windowSize = { width: 390, height: 844, scale: 3, fontScale };
 
-    expect(renderHook(useCompactLayout).result.current).toEqual(expectedLayout);
+    const { result } = renderHook(useCompactLayout, {
+      wrapper: ({ children }) => <WindowSizeContext value={windowSize}>{children}</WindowSizeContext>,
+    });
+
+    expect(result.current).toEqual(expectedLayout);
   });
 });
