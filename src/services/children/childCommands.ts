@@ -13,7 +13,7 @@ import {
   type ServiceContext,
 } from "../context";
 import { deleteUnreferencedImages } from "../images";
-import { appendTransaction } from "../ledger/appendTransaction";
+import { appendTransactions } from "../ledger/appendTransactions";
 
 export type ChildInput = Pick<
   Child,
@@ -48,14 +48,16 @@ export function createChild(
       createdAt: getTimestamp(context),
     });
     if (startingBalanceMinor === 0) return;
-    appendTransaction(context, {
-      childId,
-      amountMinor: validateHouseholdAmount(context, startingBalanceMinor),
-      category: "other",
-      note: "Starting balance",
-      source: "manual",
-      sourceId: null,
-    });
+    appendTransactions(context, [
+      {
+        childId,
+        amountMinor: validateHouseholdAmount(context, startingBalanceMinor),
+        category: "other",
+        note: "Starting balance",
+        source: "manual",
+        sourceId: null,
+      },
+    ]);
   });
   return childId;
 }

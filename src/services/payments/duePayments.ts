@@ -14,7 +14,7 @@ import { findInterestRule, replaceInterestRule } from "../../repositories/intere
 import { listClosingBalances } from "../../repositories/ledgerEntries";
 import { hasTransactionForSource } from "../../repositories/transactions";
 import { getToday, type ServiceContext } from "../context";
-import { appendTransaction } from "../ledger/appendTransaction";
+import { appendTransactions, type NewTransaction } from "../ledger/appendTransactions";
 
 type DuePayment =
   | { source: "allowance"; rule: AllowanceRule; dueDate: LocalDate }
@@ -26,20 +26,6 @@ const ALLOWANCE_NOTES: Record<AllowanceFrequency, string> = {
   monthly: "Monthly allowance",
 };
 
-function appendPayment(
-  context: ServiceContext,
-  payment: DuePayment,
-  amountMinor: number,
-  note: string,
-): void {
-  const { source, rule, dueDate } = payment;
-  const sourceId = `${source === "allowance" ? rule.id : rule.childId}:${dueDate}`;
-  // deleteFutureTransactions moves lastPaidDate back, possibly past a date that has been paid.
-  if (amountMinor === 0 || hasTransactionForSource(context.database, source, sourceId)) return;
-  const transaction = { childId: rule.childId, amountMinor, category: source, note, source, sourceId };
-  appendTransaction(context, transaction, toDate(dueDate).getTime());
-}
-
 function calculateDueInterest({ database }: ServiceContext, rule: InterestRule, dueDate: LocalDate): number {
   const { accrualDates, monthDayCount } = getInterestPeriod(rule, dueDate);
   const points = listClosingBalances(database, getChild(database, rule.childId), accrualDates);
@@ -47,14 +33,29 @@ function calculateDueInterest({ database }: ServiceContext, rule: InterestRule, 
   return calculateInterest(rule, closingBalancesMinor, monthDayCount, getHousehold(database).fractionDigits);
 }
 
-function settlePayment(context: ServiceContext, payment: DuePayment): void {
-  const { source, rule, dueDate } = payment;
-  if (source === "allowance") {
-    appendPayment(context, payment, rule.amountMinor, ALLOWANCE_NOTES[rule.frequency]);
-    updateAllowanceRule(context.database, rule.id, { lastPaidDate: dueDate });
-  } else {
-    appendPayment(context, payment, calculateDueInterest(context, rule, dueDate), "Monthly interest");
-    replaceInterestRule(context.database, { ...rule, lastPaidDate: dueDate });
+/** Empty when there is nothing to pay. */
+function buildTransactions(context: ServiceContext, { source, rule, dueDate }: DuePayment): NewTransaction[] {
+  const { ruleId, amountMinor, note } =
+    source === "allowance"
+      ? { ruleId: rule.id, amountMinor: rule.amountMinor, note: ALLOWANCE_NOTES[rule.frequency] }
+      : {
+          ruleId: rule.childId,
+          amountMinor: calculateDueInterest(context, rule, dueDate),
+          note: "Monthly interest",
+        };
+  const sourceId = `${ruleId}:${dueDate}`;
+  // deleteFutureTransactions moves lastPaidDate back, possibly past a date that has been paid.
+  if (amountMinor === 0 || hasTransactionForSource(context.database, source, sourceId)) return [];
+  const createdAt = toDate(dueDate).getTime();
+  return [{ childId: rule.childId, amountMinor, category: source, note, source, sourceId, createdAt }];
+}
+
+function settlePayments(context: ServiceContext, payments: DuePayment[]): void {
+  const transactions = payments.flatMap((payment) => buildTransactions(context, payment));
+  appendTransactions(context, transactions);
+  for (const { source, rule, dueDate } of payments) {
+    if (source === "allowance") updateAllowanceRule(context.database, rule.id, { lastPaidDate: dueDate });
+    else replaceInterestRule(context.database, { ...rule, lastPaidDate: dueDate });
   }
 }
 
@@ -80,5 +81,11 @@ export function processDuePayments(context: ServiceContext, childId: string): vo
     for (const dueDate of dueDates) payments.push({ source: "allowance", rule, dueDate });
   }
   payments.sort((first, second) => compareDates(first.dueDate, second.dueDate));
-  for (const payment of payments) settlePayment(context, payment);
+  const batch: DuePayment[] = [];
+  for (const payment of payments) {
+    // Interest is calculated from the ledger, which must hold every earlier payment by then.
+    if (payment.source === "interest") settlePayments(context, batch.splice(0));
+    batch.push(payment);
+  }
+  settlePayments(context, batch);
 }

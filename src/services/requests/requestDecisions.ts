@@ -6,7 +6,7 @@ import { getWishItem, updateWishItem } from "../../repositories/wishItems";
 import { assertOwner, assertParent } from "../auth/authorization";
 import { verifyPin } from "../auth/pins";
 import { getTimestamp, runInTransaction, validateHouseholdAmount, type ServiceContext } from "../context";
-import { appendTransaction } from "../ledger/appendTransaction";
+import { appendTransactions } from "../ledger/appendTransactions";
 import { addPendingRequest } from "./requestCommands";
 
 function approvePendingRequest(
@@ -26,16 +26,16 @@ function approvePendingRequest(
     decidedAt: getTimestamp(context),
   });
   if (request.wishItemId !== null) updateWishItem(database, request.wishItemId, { status: "bought" });
-  return [
-    appendTransaction(context, {
+  return appendTransactions(context, [
+    {
       childId: request.childId,
       amountMinor: -amountMinor,
       category: "spending",
       note: request.reason,
       source: "spend",
       sourceId: request.id,
-    }),
-  ];
+    },
+  ]);
 }
 
 /** `paidAmountMinor` corrects the requested amount to the price actually paid. */
