@@ -7,6 +7,7 @@ export const AMOUNT_COLUMNS: [table: TableName, column: string][] = [
   ["children", "balanceMinor"],
   ["chores", "rewardMinor"],
   ["interestRules", "capMinor"],
+  ["monthlyTotals", "amountMinor"],
   ["spendRequests", "amountMinor"],
   ["transactions", "amountMinor"],
   ["wishItems", "priceMinor"],

@@ -8,30 +8,40 @@ import { TRANSACTION_COLUMNS } from "./transactions";
 // Past balances are derived backwards from the cached balance, so recent ones cost the same at any ledger size.
 
 /** The last entry of the previous page. */
-export type LedgerCursor = Pick<LedgerEntry, "date" | "sequence" | "balanceAfterMinor">;
+export type LedgerCursor = Pick<Transaction, "date" | "sequence">;
 
 interface LedgerRow extends Transaction {
   isReversed: number;
-  /** The sum of the transactions after this row, up to and including the previous row of the result. */
-  laterAmountMinor: number;
+  /** The sum of the months after this row's, up to and including the month of the result's previous row. */
+  laterMonthsMinor: number;
+  /** The sum of the transactions after this row in its own month. */
+  restOfMonthMinor: number;
 }
 
+/** Applies to a transaction and to a monthly total alike. */
+const MATCHES_FILTER = `childId = $childId AND instr(searchText, $searchText) > 0
+  AND ($category IS NULL OR category = $category)`;
+
+// CROSS JOIN and the unary plus make the planner read one matching month at a time, until the page is full.
 const LEDGER_PAGE_SQL = `
-  WITH page AS (
-    SELECT ${TRANSACTION_COLUMNS} FROM transactions
-    WHERE childId = $childId AND instr(searchText, $searchText) > 0
-      AND ($category IS NULL OR category = $category) AND (date, sequence) < ($date, $sequence)
-    ORDER BY date DESC, sequence DESC LIMIT $limit
+  WITH matchingMonths AS (
+    SELECT month FROM monthlyTotals WHERE ${MATCHES_FILTER} AND month <= $date
+    GROUP BY month ORDER BY month DESC
+  ), page AS (
+    SELECT ${TRANSACTION_COLUMNS}, month
+    FROM matchingMonths CROSS JOIN transactions ON date BETWEEN month AND month || '-31'
+    WHERE ${MATCHES_FILTER} AND (+date, sequence) < ($date, $sequence)
+    ORDER BY month DESC, date DESC, sequence DESC LIMIT $limit
   ), entries AS (
-    SELECT *, LAG(date, 1, $date) OVER newestFirst AS previousDate,
-      LAG(sequence, 1, $sequence) OVER newestFirst AS previousSequence
-    FROM page WINDOW newestFirst AS (ORDER BY date DESC, sequence DESC)
+    SELECT *, LAG(month, 1, '${MAX_DATE}') OVER (ORDER BY date DESC, sequence DESC) AS previousMonth FROM page
   )
   SELECT ${TRANSACTION_COLUMNS},
     EXISTS (SELECT 1 FROM transactions WHERE source = 'reversal' AND sourceId = entries.id) AS isReversed,
+    (SELECT COALESCE(SUM(amountMinor), 0) FROM monthlyTotals
+     WHERE childId = $childId AND month > entries.month AND month <= entries.previousMonth) AS laterMonthsMinor,
     (SELECT COALESCE(SUM(amountMinor), 0) FROM transactions
      WHERE childId = $childId AND (date, sequence) > (entries.date, entries.sequence)
-       AND (date, sequence) <= (entries.previousDate, entries.previousSequence)) AS laterAmountMinor
+       AND date <= entries.month || '-31') AS restOfMonthMinor
   FROM entries ORDER BY date DESC, sequence DESC`;
 
 /** Newest first. */
@@ -42,7 +52,7 @@ export function listLedgerEntries(
   cursor: LedgerCursor | null,
   limit: number,
 ): LedgerEntry[] {
-  const start = cursor ?? { date: MAX_DATE, sequence: 0, balanceAfterMinor: child.balanceMinor };
+  const start = cursor ?? { date: MAX_DATE, sequence: 0 };
   const rows = database.getAllSync<LedgerRow>(LEDGER_PAGE_SQL, {
     $childId: child.id,
     $date: start.date,
@@ -51,9 +61,10 @@ export function listLedgerEntries(
     $searchText: toSearchText(filter.noteQuery),
     $limit: limit,
   });
-  let { balanceAfterMinor } = start;
-  return rows.map(({ laterAmountMinor, isReversed, ...transaction }) => {
-    balanceAfterMinor -= laterAmountMinor;
+  let monthEndBalanceMinor = child.balanceMinor;
+  return rows.map(({ laterMonthsMinor, restOfMonthMinor, isReversed, ...transaction }) => {
+    monthEndBalanceMinor -= laterMonthsMinor;
+    const balanceAfterMinor = monthEndBalanceMinor - restOfMonthMinor;
     return { ...transaction, isReversed: Boolean(isReversed), balanceAfterMinor };
   });
 }

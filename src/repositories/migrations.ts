@@ -128,4 +128,18 @@ export const MIGRATIONS: string[] = [
     UNIQUE (childId, badgeKey)
   ) STRICT;
   `,
+  `
+  -- Derived from transactions, so that a ledger page can skip whole months. searchText joins the distinct notes.
+  CREATE TABLE monthlyTotals (
+    childId TEXT NOT NULL REFERENCES children ON DELETE CASCADE,
+    month TEXT NOT NULL,
+    category TEXT NOT NULL,
+    amountMinor INTEGER NOT NULL,
+    searchText TEXT NOT NULL,
+    PRIMARY KEY (childId, month, category)
+  ) STRICT, WITHOUT ROWID;
+  INSERT INTO monthlyTotals
+    SELECT childId, substr(date, 1, 7) AS month, category, SUM(amountMinor), group_concat(DISTINCT searchText)
+    FROM transactions GROUP BY childId, month, category;
+  `,
 ];

@@ -10,6 +10,7 @@ export type TableName =
   | "chores"
   | "households"
   | "interestRules"
+  | "monthlyTotals"
   | "spendRequests"
   | "transactions"
   | "wishItems";

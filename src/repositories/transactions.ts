@@ -1,7 +1,8 @@
 import type { Database } from "../adapters/Database";
-import type { LocalDate } from "../domain/localDate";
+import { getEarlierDate, type LocalDate } from "../domain/localDate";
 import { toSearchText } from "../domain/text";
 import type { Transaction, TransactionSource } from "../domain/transaction";
+import { refreshMonthlyTotals } from "./monthlyTotals";
 import { getRow, getScalar, insertRows } from "./sql";
 
 /** Every column but `searchText`, which is derived from `note`. */
@@ -31,6 +32,11 @@ export function insertTransactions(database: Database, transactions: Omit<Transa
     searchText: toSearchText(transaction.note),
   }));
   insertRows(database, "transactions", rows);
+  const firstDateByChildId = new Map<string, LocalDate>();
+  for (const { childId, date } of transactions) {
+    firstDateByChildId.set(childId, getEarlierDate(date, firstDateByChildId.get(childId) ?? date));
+  }
+  for (const [childId, firstDate] of firstDateByChildId) refreshMonthlyTotals(database, childId, firstDate);
 }
 
 export function hasTransactionForSource(
@@ -74,4 +80,5 @@ export function deleteAutomaticTransactionsAfter(database: Database, childId: st
     parameters,
   );
   database.runSync(`DELETE FROM transactions WHERE ${AUTOMATIC_AFTER_DATE}`, parameters);
+  refreshMonthlyTotals(database, childId, date);
 }

@@ -13,8 +13,8 @@ afterEach(() => {
   MIGRATIONS.splice(CURRENT_VERSION);
 });
 
-it("gives the version 1 fixture the same schema as a new database", () => {
-  const fixtureDatabase = openFixtureDatabase();
+it.each([1, 2])("gives the version %i fixture the same schema as a new database", (version) => {
+  const fixtureDatabase = openFixtureDatabase(version);
   const newDatabase = new SqlJsDatabaseFile().openDatabase();
 
   migrateDatabase(fixtureDatabase);
@@ -24,7 +24,7 @@ it("gives the version 1 fixture the same schema as a new database", () => {
 });
 
 it("runs a new migration once", () => {
-  const database = openFixtureDatabase();
+  const database = openFixtureDatabase(CURRENT_VERSION);
   MIGRATIONS.push("UPDATE children SET birthYear = birthYear + 1");
 
   migrateDatabase(database);
@@ -35,7 +35,7 @@ it("runs a new migration once", () => {
 });
 
 it("rolls back every pending migration when one fails", () => {
-  const database = openFixtureDatabase();
+  const database = openFixtureDatabase(CURRENT_VERSION);
   const expectedBytes = database.exportBytes();
   MIGRATIONS.push("DROP TABLE badgeUnlocks", "DELETE FROM transactions; DROP TABLE missingTable");
 
@@ -45,7 +45,7 @@ it("rolls back every pending migration when one fails", () => {
 });
 
 it("refuses a database from a newer version and leaves its bytes unchanged", () => {
-  const database = openFixtureDatabase();
+  const database = openFixtureDatabase(CURRENT_VERSION);
   database.execSync(`PRAGMA user_version = ${CURRENT_VERSION + 1}`);
   const expectedBytes = database.exportBytes();
 
@@ -55,7 +55,7 @@ it("refuses a database from a newer version and leaves its bytes unchanged", () 
 });
 
 it("enables foreign keys for a database that needs no migration", () => {
-  const database = openFixtureDatabase();
+  const database = openFixtureDatabase(CURRENT_VERSION);
 
   migrateDatabase(database);
 

@@ -27,7 +27,11 @@ function addIncome(builder: RecordBuilder, cycleIndex: number): void {
 
 function addSpending(builder: RecordBuilder, cycleIndex: number): void {
   builder.addManualEntry({ amountMinor: -150, category: "spending", note: "Ice cream" });
-  builder.addManualEntry({ amountMinor: -100 - (cycleIndex % 30) * 10, category: "spending", note: "Comic" });
+  builder.addManualEntry({
+    amountMinor: -100 - (cycleIndex % 30) * 10,
+    category: "spending",
+    note: `Comic, issue ${cycleIndex + 1}`,
+  });
   builder.addReversedEntry({ amountMinor: 100, category: "other", note: "Entered twice" });
 }
 
@@ -35,7 +39,7 @@ function addRequests(builder: RecordBuilder, cycleIndex: number): void {
   const wishItemId = cycleIndex % 5 === 4 ? addSampleWishItem(builder, cycleIndex, "bought", 2000) : null;
   const purchase =
     wishItemId === null
-      ? { amountMinor: 150, reason: "Stickers" }
+      ? { amountMinor: 150, reason: `Sticker pack ${cycleIndex + 1}` }
       : { amountMinor: 2000, reason: "From my wishlist" };
   builder.addDecidedRequest({ ...purchase, wishItemId }, "approved");
   builder.addDecidedRequest(

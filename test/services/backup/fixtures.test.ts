@@ -3,14 +3,15 @@ import { readFamilyRecords } from "../../../src/repositories/familyRecords";
 import { runCatchUp } from "../../../src/services/catchUp";
 import { getChildren } from "../../../src/services/children/childQueries";
 import { getDisplayCurrency } from "../../../src/services/household/currency";
+import { getLedgerPage } from "../../../src/services/ledger/ledgerQueries";
 import { recoverParentPin } from "../../../src/services/auth/recovery";
 import { FakeClock } from "../../fakes/FakeClock";
 import { openFixtureDatabase, readFixtureBackupText } from "../../fixtures/readFixtures";
 import { getFamilySnapshot, restoreOnNewDevice } from "../../support/backups";
 import { createTestContext, type TestContext } from "../../support/contexts";
 
-async function openDatabaseFixture(): Promise<TestContext> {
-  const database = openFixtureDatabase();
+async function openDatabaseFixture(version: number): Promise<TestContext> {
+  const database = openFixtureDatabase(version);
   migrateDatabase(database);
   return { ...createTestContext(), database, session: { role: "parent" } };
 }
@@ -20,9 +21,10 @@ function restoreBackupFixture(): Promise<TestContext> {
 }
 
 describe.each([
-  ["database", openDatabaseFixture],
-  ["backup", restoreBackupFixture],
-])("the version 1 %s", (_kind, loadFixture) => {
+  ["version 1 database", () => openDatabaseFixture(1)],
+  ["version 2 database", () => openDatabaseFixture(2)],
+  ["version 1 backup", restoreBackupFixture],
+])("the %s", (_kind, loadFixture) => {
   it("holds the currency and the children", async () => {
     const context = await loadFixture();
 
@@ -48,6 +50,15 @@ describe.each([
       { date: "2027-01-01", source: "interest", amountMinor: 15 },
       { date: "2027-01-04", source: "allowance", amountMinor: 200 },
     ]);
+  });
+
+  it("finds a ledger entry by its note, with its running balance", async () => {
+    const context = await loadFixture();
+    const filter = { noteQuery: "comic", category: null };
+
+    const { entries } = getLedgerPage(context, getChildren(context)[0]!.id, filter, null);
+
+    expect(entries).toMatchObject([{ note: "Comic", balanceAfterMinor: 1500 }]);
   });
 
   it("holds the rows of every other table", async () => {
@@ -101,7 +112,7 @@ it("restores the images of the version 1 backup", async () => {
 });
 
 it("accepts the recovery code of the version 1 database", async () => {
-  const { session } = await recoverParentPin(await openDatabaseFixture(), "0123-4567-89AB", "9753");
+  const { session } = await recoverParentPin(await openDatabaseFixture(1), "0123-4567-89AB", "9753");
 
   expect(session).toEqual({ role: "parent" });
 });

@@ -1,3 +1,4 @@
+import { shiftDate } from "../../../src/domain/localDate";
 import type { LedgerFilter } from "../../../src/domain/transaction";
 import { getLedgerPage } from "../../../src/services/ledger/ledgerQueries";
 import { createAllowanceRule } from "../../../src/services/payments/allowanceRules";
@@ -71,12 +72,36 @@ it("counts the entries that a filter hides in the running balance of every page"
   expect(getRunningBalances({ category: "gift" })).toEqual(expectedBalances);
 });
 
+it("counts the months that a search skips in the running balance", () => {
+  for (const [date, note] of [
+    ["2027-01-31", "Bike fund"],
+    ["2027-02-01", "Other"],
+    ["2027-03-31", "Bike bell"],
+    ["2028-01-01", "Other"],
+  ]) {
+    context.adapters.clock.setDate(date);
+    insertTransaction(context, { childId, amountMinor: 100, note });
+  }
+
+  expect(getRunningBalances({ noteQuery: "bike" })).toEqual([300, 100]);
+});
+
+it("continues a page that ends in the middle of a month", () => {
+  for (let index = 0; index < 70; index += 1) {
+    context.adapters.clock.setDate(shiftDate("2027-01-08", index));
+    insertTransaction(context, { childId, amountMinor: 1 });
+  }
+
+  expect(getRunningBalances()).toEqual(Array.from({ length: 70 }, (_, index) => 70 - index));
+});
+
 it.each<[Partial<LedgerFilter>, string[]]>([
   [{ noteQuery: " CAFE " }, ["Café"]],
   [{ noteQuery: "grandma’s" }, ["Grandma's gift"]],
   [{ noteQuery: "книга" }, ["Книга"]],
   [{ noteQuery: "%" }, ["50% off"]],
   [{ noteQuery: "_" }, []],
+  [{ noteQuery: "," }, []],
   [{ noteQuery: "café", category: "chore" }, []],
 ])("with the filter %j finds %j", (filter, expectedNotes) => {
   for (const note of ["Café", "Grandma's gift", "Книга", "50% off", ""]) {

@@ -11,6 +11,7 @@ import type { CommandInput } from "./commandInput";
 import { attemptCommand, type CommandName } from "./commands/allCommands";
 import {
   expectBalancesToMatchLedgers,
+  expectExactRunningBalances,
   expectLedgerOnlyAppended,
   expectNoDuplicatePayments,
   expectPaymentsToMatchApprovals,
@@ -48,6 +49,7 @@ export class Simulation {
     if (error !== null) expect(JSON.stringify(this.records)).toBe(JSON.stringify(previousRecords));
     if (!LEDGER_REWRITING_STEPS.includes(name)) expectLedgerOnlyAppended(previousRecords, this.records);
     expectBalancesToMatchLedgers(this.records);
+    expectExactRunningBalances(this.context.database, this.records);
     expectNoDuplicatePayments(this.records);
     expectPaymentsToMatchApprovals(this.records);
     return { name, isSuccessful: error === null };

@@ -1,11 +1,30 @@
+import type { Database } from "../../../src/adapters/Database";
 import type { FamilyRecords } from "../../../src/domain/backup/backup";
+import { compareDates } from "../../../src/domain/localDate";
 import { sumAmounts } from "../../../src/domain/money";
-import type { Transaction } from "../../../src/domain/transaction";
+import { EMPTY_LEDGER_FILTER, type Transaction } from "../../../src/domain/transaction";
+import { listLedgerEntries } from "../../../src/repositories/ledgerEntries";
 
 export function expectBalancesToMatchLedgers({ children, transactions }: FamilyRecords): void {
   for (const { id, balanceMinor } of children) {
     expect(balanceMinor).toBe(sumAmounts(transactions.filter(({ childId }) => childId === id)));
     expect(balanceMinor).toBeGreaterThanOrEqual(0);
+  }
+}
+
+/** The ledger query reads `monthlyTotals`, so this fails when a command leaves that table stale. */
+export function expectExactRunningBalances(
+  database: Database,
+  { children, transactions }: FamilyRecords,
+): void {
+  for (const child of children) {
+    let balanceMinor = 0;
+    const expectedBalances = transactions
+      .filter(({ childId }) => childId === child.id)
+      .sort((first, second) => compareDates(first.date, second.date))
+      .map(({ amountMinor }) => (balanceMinor += amountMinor));
+    const entries = listLedgerEntries(database, child, EMPTY_LEDGER_FILTER, null, transactions.length);
+    expect(entries.map((entry) => entry.balanceAfterMinor).reverse()).toEqual(expectedBalances);
   }
 }
 

@@ -1,0 +1,14 @@
+import type { Database } from "../adapters/Database";
+import { toLocalMonth, type LocalDate } from "../domain/localDate";
+
+/** Rebuilds the child's totals from the month of `firstDate` on. Every write to `transactions` ends with this. */
+export function refreshMonthlyTotals(database: Database, childId: string, firstDate: LocalDate): void {
+  const parameters = [childId, toLocalMonth(firstDate)];
+  database.runSync("DELETE FROM monthlyTotals WHERE childId = ? AND month >= ?", parameters);
+  database.runSync(
+    `INSERT INTO monthlyTotals
+     SELECT childId, substr(date, 1, 7) AS month, category, SUM(amountMinor), group_concat(DISTINCT searchText)
+     FROM transactions WHERE childId = ? AND date >= ? GROUP BY month, category`,
+    parameters,
+  );
+}
