@@ -34,6 +34,42 @@ describe("the device notifier", () => {
     });
   });
 
+  it.each([
+    ["the same request", 9, "It's payday", 1],
+    ["another time", 10, "It's payday", 2],
+    ["another text", 9, "Chores are waiting", 2],
+  ])(
+    "after %s, at hour %i with text %j, has made %i native calls",
+    async (_change, hour, text, expectedCount) => {
+      const notifier = createDeviceNotifier();
+      await notifier.schedule("reminder-0", new Date(2027, 0, 9, 9), "It's payday");
+
+      await notifier.schedule("reminder-0", new Date(2027, 0, 9, hour), text);
+
+      expect(notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
+
+  it("schedules a cancelled reminder again", async () => {
+    const notifier = createDeviceNotifier();
+    await notifier.schedule("reminder-0", new Date(2027, 0, 9, 9), "It's payday");
+    await notifier.cancel("reminder-0");
+
+    await notifier.schedule("reminder-0", new Date(2027, 0, 9, 9), "It's payday");
+
+    expect(notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(2);
+  });
+
+  it("repeats a request that failed", async () => {
+    const notifier = createDeviceNotifier();
+    notifications.cancelScheduledNotificationAsync.mockRejectedValueOnce(new Error("cancellation failed"));
+    await expect(notifier.cancel("reminder-0")).rejects.toThrow("cancellation failed");
+
+    await notifier.cancel("reminder-0");
+
+    expect(notifications.cancelScheduledNotificationAsync).toHaveBeenCalledTimes(2);
+  });
+
   it("cancels by id", async () => {
     await createDeviceNotifier().cancel("reminder-0");
 

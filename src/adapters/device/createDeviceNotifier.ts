@@ -45,9 +45,20 @@ export function createDeviceNotifier(): Notifier {
       shouldSetBadge: false,
     }),
   });
+  const appliedStateById = new Map<string, string>();
+
+  /** Every command plans all reminders again, and few of them change. */
+  async function applyIfChanged(id: string, state: string, applyState: () => Promise<void>): Promise<void> {
+    if (appliedStateById.get(id) === state) return;
+    appliedStateById.delete(id);
+    await applyState();
+    appliedStateById.set(id, state);
+  }
+
   return {
-    schedule: scheduleNotification,
-    cancel: Notifications.cancelScheduledNotificationAsync,
+    schedule: (id, when, text) =>
+      applyIfChanged(id, `${when.getTime()} ${text}`, () => scheduleNotification(id, when, text)),
+    cancel: (id) => applyIfChanged(id, "cancelled", () => Notifications.cancelScheduledNotificationAsync(id)),
     permission: async () => toPermission(await Notifications.getPermissionsAsync()),
     requestPermission,
     openSystemSettings: () => Linking.openSettings(),
