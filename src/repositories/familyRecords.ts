@@ -1,7 +1,7 @@
 import type { Database } from "../adapters/Database";
 import type { FamilyRecords } from "../domain/backup/backup";
 import { listAllowanceRules } from "./allowanceRules";
-import { insertRows, listRows } from "./sql";
+import { insertRows, listRows, listRowsInBulk } from "./sql";
 import { insertTransactions, listTransactions } from "./transactions";
 
 export function readFamilyRecords(database: Database): FamilyRecords {
@@ -10,7 +10,7 @@ export function readFamilyRecords(database: Database): FamilyRecords {
     transactions: listTransactions(database),
     allowanceRules: listAllowanceRules(database),
     interestRules: listRows(database, "interestRules"),
-    chores: listRows(database, "chores"),
+    chores: listRowsInBulk(database, "chores"),
     wishItems: listRows(database, "wishItems"),
     spendRequests: listRows(database, "spendRequests"),
     badgeUnlocks: listRows(database, "badgeUnlocks"),

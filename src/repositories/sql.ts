@@ -41,11 +41,30 @@ export function listRows<Row>(database: Database, table: TableName): Row[] {
   return database.getAllSync<Row>(`SELECT * FROM ${table} ORDER BY rowid`, []);
 }
 
+function listColumnNames(database: Database, table: TableName): string[] {
+  return database
+    .getAllSync<{ name: string }>("SELECT name FROM pragma_table_info(?)", [table])
+    .map((column) => column.name);
+}
+
+/** As `listRows`, for a large table: one JSON text crosses into JavaScript faster than its separate values. */
+export function listRowsInBulk<Row>(
+  database: Database,
+  table: TableName,
+  columns: string[] = listColumnNames(database, table),
+): Row[] {
+  const pairs = columns.map((column) => `'${column}', ${column}`).join(", ");
+  const sql = `SELECT json_group_array(json_object(${pairs})) FROM (SELECT * FROM ${table} ORDER BY rowid)`;
+  return JSON.parse(getScalar(database, sql, []));
+}
+
 /** Binds each batch as one JSON array, because a statement per row makes a large restore slow. */
 export function insertRows<Row extends SqlRow<Row>>(database: Database, table: TableName, rows: Row[]): void {
   const columns = Object.keys(rows[0] ?? {}) as (keyof Row)[];
   const values = columns.map((_, index) => `value ->> ${index}`);
-  const sql = `INSERT INTO ${table} (${columns.join(", ")}) SELECT ${values.join(", ")} FROM json_each(?)`;
+  // Without MATERIALIZED, each row would be serialized and parsed again for each of its columns.
+  const sql = `WITH batch AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+    INSERT INTO ${table} (${columns.join(", ")}) SELECT ${values.join(", ")} FROM batch`;
   for (let offset = 0; offset < rows.length; offset += INSERT_BATCH_SIZE) {
     const batch = rows.slice(offset, offset + INSERT_BATCH_SIZE);
     database.runSync(sql, [JSON.stringify(batch.map((row) => columns.map((column) => row[column])))]);

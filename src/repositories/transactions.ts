@@ -3,7 +3,7 @@ import { getEarlierDate, type LocalDate } from "../domain/localDate";
 import { toSearchText } from "../domain/text";
 import type { Transaction, TransactionSource } from "../domain/transaction";
 import { refreshMonthlyTotals } from "./monthlyTotals";
-import { getRow, getScalar, insertRows } from "./sql";
+import { getRow, getScalar, insertRows, listRowsInBulk } from "./sql";
 
 /** Every column but `searchText`, which is derived from `note`. */
 export const TRANSACTION_COLUMNS =
@@ -22,7 +22,13 @@ export function getTransaction(database: Database, transactionId: string): Trans
 }
 
 export function listTransactions(database: Database): Transaction[] {
-  return database.getAllSync(`SELECT ${TRANSACTION_COLUMNS} FROM transactions ORDER BY sequence`, []);
+  return listRowsInBulk(database, "transactions", TRANSACTION_COLUMNS.split(", "));
+}
+
+/** Oldest first. */
+export function listTransactionsOfChild(database: Database, childId: string): Transaction[] {
+  const sql = `SELECT ${TRANSACTION_COLUMNS} FROM transactions WHERE childId = ? ORDER BY date, sequence`;
+  return database.getAllSync(sql, [childId]);
 }
 
 /** A transaction without a `sequence` gets the next one. */
