@@ -10,7 +10,7 @@ import {
 import { getInbox } from "../../../src/services/requests/requestQueries";
 import { type TestContext } from "../../support/contexts";
 import { createFamily } from "../../support/createFamily";
-import { insertChore } from "../../support/factories";
+import { insertChild, insertChore } from "../../support/factories";
 import { matchErrorCode } from "../../support/matchErrorCode";
 import { getBalanceMinor, getTransactions } from "../../support/queries";
 
@@ -106,4 +106,17 @@ it.each([
   const choreId = insertChore(context, { childId, availableDate: "2027-01-09" });
 
   expect(() => runCommand(choreId)).toThrow(matchErrorCode("chore_not_available"));
+});
+
+it("gives each child a running balance when their chores are approved together", () => {
+  const siblingId = insertChild(context, { name: "Leo" });
+  const choreIds = [childId, siblingId, childId].map((ownerId) =>
+    insertChore(context, { childId: ownerId, rewardMinor: 100, status: "finished" }),
+  );
+
+  expect(approveChores(context, choreIds)).toMatchObject([
+    { childId, balanceAfterMinor: 100 },
+    { childId, balanceAfterMinor: 200 },
+    { childId: siblingId, balanceAfterMinor: 100 },
+  ]);
 });
