@@ -4,11 +4,9 @@ import { toUserError, type UserError } from "../text/errorMessages";
 import { DOUBLE_TAP_INTERVAL_MS } from "../theme/doubleTap";
 import { useAdapters } from "./useAdapters";
 import { AppStoreContext } from "./useAppStore";
+import { useProgress } from "./useProgress";
 import { useRequiredContext } from "./useRequiredContext";
 import { useToast } from "./useToast";
-
-/** Lets the progress indicator paint before a slow command blocks the JavaScript thread. */
-const PROGRESS_PAINT_DELAY_MS = 50;
 
 export interface CommandOptions<Result> {
   onSuccess?(result: Result): void;
@@ -24,6 +22,8 @@ export interface CommandOptions<Result> {
 export interface Command<Args extends unknown[]> {
   run(...args: Args): Promise<void>;
   isRunning: boolean;
+  /** From 0 to 1, for bulk work that reports its progress. */
+  progressRatio: number;
   /** The error of the last run. */
   error: UserError | null;
   clearError(): void;
@@ -37,7 +37,7 @@ export function useCommand<Args extends unknown[], Result>(
   const { haptics } = useAdapters();
   const { showToast } = useToast();
   const [error, setError] = useState<UserError | null>(null);
-  const [isRunning, setIsRunning] = useState(false);
+  const { ratio, trackProgress } = useProgress();
   const blockedUntil = useRef(0);
 
   function reportError(userError: UserError): void {
@@ -50,10 +50,10 @@ export function useCommand<Args extends unknown[], Result>(
   async function run(...args: Args): Promise<void> {
     if (!isRepeatable && performance.now() < blockedUntil.current) return;
     blockedUntil.current = Infinity;
-    setIsRunning(isSlow);
     try {
-      if (isSlow) await new Promise((resolve) => setTimeout(resolve, PROGRESS_PAINT_DELAY_MS));
-      const result = await command(store.getState().context, ...args);
+      const result = await (isSlow
+        ? trackProgress((onProgress) => command({ ...store.getState().context, onProgress }, ...args))
+        : command(store.getState().context, ...args));
       blockedUntil.current = performance.now() + DOUBLE_TAP_INTERVAL_MS;
       setError(null);
       store.getState().invalidateQueries();
@@ -62,8 +62,13 @@ export function useCommand<Args extends unknown[], Result>(
       blockedUntil.current = 0;
       reportError(toUserError(cause));
     }
-    setIsRunning(false);
   }
 
-  return { run, isRunning, error, clearError: () => setError(null) };
+  return {
+    run,
+    isRunning: ratio !== null,
+    progressRatio: ratio ?? 0,
+    error,
+    clearError: () => setError(null),
+  };
 }

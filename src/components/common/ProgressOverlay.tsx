@@ -6,12 +6,19 @@ import { SPACING } from "../../theme/layout";
 import { useTheme } from "../../theme/useTheme";
 import { AppText } from "./AppText";
 import { Card } from "./Card";
+import { ProgressBar } from "./ProgressBar";
+
+interface ProgressOverlayProps {
+  label: string;
+  /** Adds a bar. The spinner stays, because it also moves while the JavaScript thread is blocked. */
+  ratio?: number;
+}
 
 /**
  * Blocks touches and Android Back while mounted. It is not a native modal, because on iOS
  * unmounting one would dismiss a share sheet or picker opened meanwhile.
  */
-export function ProgressOverlay({ label }: { label: string }): ReactElement {
+export function ProgressOverlay({ label, ratio }: ProgressOverlayProps): ReactElement {
   const { colors, tones } = useTheme();
   useAnnouncement(label);
   return (
@@ -27,6 +34,7 @@ export function ProgressOverlay({ label }: { label: string }): ReactElement {
           <AppText variant="subheading" align="center">
             {label}
           </AppText>
+          {ratio !== undefined && <ProgressBar ratio={ratio} accessibilityLabel="Progress" />}
         </Card>
       </View>
     </Overlay>

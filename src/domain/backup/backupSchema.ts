@@ -8,7 +8,7 @@ import { isLocalDate, MAX_DATE } from "../localDate";
 import { SPEND_REQUEST_STATUSES } from "../spendRequest";
 import { TRANSACTION_CATEGORIES, TRANSACTION_SOURCES } from "../transaction";
 import { WISH_ICONS, WISH_STATUSES } from "../wishItem";
-import { BACKUP_FORMAT, BACKUP_VERSION, type Backup } from "./backup";
+import { BACKUP_FORMAT, BACKUP_VERSION } from "./backup";
 
 /** Well above the limits of the forms, so that no stored text can block a backup. */
 const MAX_STORED_TEXT_LENGTH = 1000;
@@ -131,14 +131,25 @@ const badgeUnlock = v.object({
   seenAt: v.nullable(timestamp),
 });
 
+const image = v.object({
+  fileName: v.string(),
+  // v.base64() backtracks once per four characters, which overflows the regex stack on a large image.
+  base64: v.pipe(
+    v.string(),
+    v.check((value) => value.length % 4 === 0 && !/[^A-Za-z0-9+/=]/.test(value)),
+  ),
+});
+
 /** What every version of the format starts with. */
 export const BACKUP_HEADER_SCHEMA = v.object({
   format: v.literal(BACKUP_FORMAT),
   version: createIntegerSchema(1),
 });
 
-/** Parsing drops unknown keys, so none can reach an SQL statement as a column name. */
-export const BACKUP_SCHEMA: v.GenericSchema<Backup> = v.object({
+const unparsedRows = v.array(v.unknown());
+
+/** The file without its rows, which are many, and so are parsed one at a time with `ROW_SCHEMAS`. */
+export const BACKUP_OUTLINE_SCHEMA = v.object({
   format: v.literal(BACKUP_FORMAT),
   version: v.literal(BACKUP_VERSION),
   createdAt: timestamp,
@@ -148,23 +159,27 @@ export const BACKUP_SCHEMA: v.GenericSchema<Backup> = v.object({
     createdAt: timestamp,
   }),
   records: v.object({
-    children: v.array(child),
-    transactions: v.array(transaction),
-    allowanceRules: v.array(allowanceRule),
-    interestRules: v.array(interestRule),
-    chores: v.array(chore),
-    wishItems: v.array(wishItem),
-    spendRequests: v.array(spendRequest),
-    badgeUnlocks: v.array(badgeUnlock),
+    children: unparsedRows,
+    transactions: unparsedRows,
+    allowanceRules: unparsedRows,
+    interestRules: unparsedRows,
+    chores: unparsedRows,
+    wishItems: unparsedRows,
+    spendRequests: unparsedRows,
+    badgeUnlocks: unparsedRows,
   }),
-  images: v.array(
-    v.object({
-      fileName: v.string(),
-      // v.base64() backtracks once per four characters, which overflows the regex stack on a large image.
-      base64: v.pipe(
-        v.string(),
-        v.check((value) => value.length % 4 === 0 && !/[^A-Za-z0-9+/=]/.test(value)),
-      ),
-    }),
-  ),
+  images: unparsedRows,
 });
+
+/** Parsing drops unknown keys, so none can reach an SQL statement as a column name. */
+export const ROW_SCHEMAS = {
+  child,
+  transaction,
+  allowanceRule,
+  interestRule,
+  chore,
+  wishItem,
+  spendRequest,
+  badgeUnlock,
+  image,
+};

@@ -1,10 +1,12 @@
 import * as v from "valibot";
+import type { ProgressListener } from "../progress";
 import { ServiceError } from "../ServiceError";
 import { assertConsistentRecords } from "./assertConsistentRecords";
 import { BACKUP_FORMAT, BACKUP_VERSION, type Backup } from "./backup";
-import { BACKUP_HEADER_SCHEMA, BACKUP_SCHEMA } from "./backupSchema";
+import { BACKUP_HEADER_SCHEMA, BACKUP_OUTLINE_SCHEMA, ROW_SCHEMAS } from "./backupSchema";
 
 const IMAGE_FILE_NAME = /^[\w-]+\.[a-z]{3,4}$/;
+const ROWS_PER_PROGRESS_REPORT = 50;
 
 function parseJson(text: string): unknown {
   // trim() also removes a byte-order mark.
@@ -45,18 +47,54 @@ function assertImages({ records, images }: Backup): void {
   }
 }
 
-export function validateBackup(content: unknown): Backup {
-  assertSupportedVersion(content);
-  const result = v.safeParse(BACKUP_SCHEMA, content, { abortEarly: true });
-  if (!result.success) {
-    const [issue] = result.issues;
-    throw new ServiceError("backup_inconsistent", `${v.getDotPath(issue)}: ${issue.message}`);
-  }
-  assertImages(result.output);
-  assertConsistentRecords(result.output.records);
-  return result.output;
+/** `path` locates `value` in the file, for the error message. */
+function parseValue<Output>(schema: v.GenericSchema<Output>, value: unknown, path: string): Output {
+  const result = v.safeParse(schema, value, { abortEarly: true });
+  if (result.success) return result.output;
+  const [issue] = result.issues;
+  throw new ServiceError("backup_inconsistent", `${path}.${v.getDotPath(issue) ?? ""}: ${issue.message}`);
 }
 
-export function parseBackup(text: string): Backup {
-  return validateBackup(parseJson(text));
+async function parseFields(content: unknown, onProgress: ProgressListener): Promise<Backup> {
+  const { records, images, ...header } = parseValue(BACKUP_OUTLINE_SCHEMA, content, "backup");
+  const tables = { ...records, images };
+  const rowCount = Object.values(tables).reduce((count, rows) => count + rows.length, 0);
+  let parsedCount = 0;
+
+  async function parseRows<Row>(table: keyof typeof tables, schema: v.GenericSchema<Row>): Promise<Row[]> {
+    const rows: Row[] = [];
+    for (const row of tables[table]) {
+      rows.push(parseValue(schema, row, `${table}.${rows.length}`));
+      parsedCount += 1;
+      if (parsedCount % ROWS_PER_PROGRESS_REPORT === 0) await onProgress(parsedCount / rowCount);
+    }
+    return rows;
+  }
+
+  return {
+    ...header,
+    records: {
+      children: await parseRows("children", ROW_SCHEMAS.child),
+      transactions: await parseRows("transactions", ROW_SCHEMAS.transaction),
+      allowanceRules: await parseRows("allowanceRules", ROW_SCHEMAS.allowanceRule),
+      interestRules: await parseRows("interestRules", ROW_SCHEMAS.interestRule),
+      chores: await parseRows("chores", ROW_SCHEMAS.chore),
+      wishItems: await parseRows("wishItems", ROW_SCHEMAS.wishItem),
+      spendRequests: await parseRows("spendRequests", ROW_SCHEMAS.spendRequest),
+      badgeUnlocks: await parseRows("badgeUnlocks", ROW_SCHEMAS.badgeUnlock),
+    },
+    images: await parseRows("images", ROW_SCHEMAS.image),
+  };
+}
+
+export async function validateBackup(content: unknown, onProgress: ProgressListener): Promise<Backup> {
+  assertSupportedVersion(content);
+  const backup = await parseFields(content, onProgress);
+  assertImages(backup);
+  assertConsistentRecords(backup.records);
+  return backup;
+}
+
+export async function parseBackup(text: string, onProgress: ProgressListener): Promise<Backup> {
+  return validateBackup(parseJson(text), onProgress);
 }

@@ -19,7 +19,7 @@ export function BackupScreen(): ReactElement {
       onVerified={backup.run}
     >
       <FieldError message={backup.error?.message} isCentered />
-      {backup.isRunning && <ProgressOverlay label="Preparing your backup…" />}
+      {backup.isRunning && <ProgressOverlay label="Preparing your backup…" ratio={backup.progressRatio} />}
     </VerifyPinStep>
   );
 }

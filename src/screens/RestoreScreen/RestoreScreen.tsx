@@ -17,7 +17,7 @@ export function RestoreScreen(): ReactElement {
   return (
     <>
       <ChooseBackupStep isReplacing onConfirm={(backup) => restore.run(pin, backup)} />
-      {restore.isRunning && <ProgressOverlay label="Restoring your savings…" />}
+      {restore.isRunning && <ProgressOverlay label="Restoring your savings…" ratio={restore.progressRatio} />}
     </>
   );
 }

@@ -16,7 +16,7 @@ export function SetupRestoreScreen(): ReactElement {
   return (
     <>
       <ChoosePinStep title="Choose a parent PIN" onChosen={(pin) => restore.run(pin, backup)} />
-      {restore.isRunning && <ProgressOverlay label="Restoring your savings…" />}
+      {restore.isRunning && <ProgressOverlay label="Restoring your savings…" ratio={restore.progressRatio} />}
     </>
   );
 }

@@ -20,7 +20,7 @@ interface ChooseBackupStepProps {
 /** Picks and validates a backup file, and shows what it holds before anything changes. */
 export function ChooseBackupStep({ isReplacing, onConfirm }: ChooseBackupStepProps): ReactElement {
   const [backup, setBackup] = useState<Backup | null>(null);
-  const readFile = useCommand((_context, file: PickedFile) => readBackupFile(file), {
+  const readFile = useCommand(({ onProgress }, file: PickedFile) => readBackupFile(file, onProgress), {
     showsFieldErrors: true,
     isSlow: true,
     onSuccess: setBackup,
@@ -56,7 +56,7 @@ export function ChooseBackupStep({ isReplacing, onConfirm }: ChooseBackupStepPro
           message="Its name starts with Oinkpot-backup. You'll see what it holds before anything changes."
         />
       )}
-      {readFile.isRunning && <ProgressOverlay label="Checking the backup…" />}
+      {readFile.isRunning && <ProgressOverlay label="Checking the backup…" ratio={readFile.progressRatio} />}
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import {
   type FamilyRecords,
 } from "../../domain/backup/backup";
 import { parseBackup } from "../../domain/backup/parseBackup";
+import type { ProgressListener } from "../../domain/progress";
 import { listChildren } from "../../repositories/children";
 import { replaceFamilyRecords } from "../../repositories/familyRecords";
 import { updateHousehold } from "../../repositories/households";
@@ -13,14 +14,20 @@ import { getLatestSequence } from "../../repositories/transactions";
 import { deletePin, reauthenticateParent } from "../auth/pins";
 import type { ParentCredentials } from "../auth/recovery";
 import { applyCatchUp } from "../catchUp";
-import { createId, runInTransaction, type ServiceContext } from "../context";
+import { createId, createPhaseListener, runInTransaction, type ServiceContext } from "../context";
 import { assertNoHousehold, initializeHousehold } from "../household/setup";
 import { deleteUnreferencedImages } from "../images";
 
+/** The rest of a restore is one database transaction, which cannot yield. */
+const IMAGES_PROGRESS_RATIO = 0.5;
+
 /** Validates the whole file and changes nothing. */
-export async function readBackupFile(file: PickedFile): Promise<Backup> {
+export async function readBackupFile(
+  file: PickedFile,
+  onProgress: ProgressListener = async () => undefined,
+): Promise<Backup> {
   assertBackupSize(file.sizeBytes);
-  return parseBackup(await file.readText());
+  return parseBackup(await file.readText(), onProgress);
 }
 
 /**
@@ -29,10 +36,12 @@ export async function readBackupFile(file: PickedFile): Promise<Backup> {
  */
 async function stageImages(context: ServiceContext, backup: Backup): Promise<FamilyRecords> {
   const newFileNames = new Map<string, string>();
+  const onProgress = createPhaseListener(context, 0, IMAGES_PROGRESS_RATIO);
   for (const { fileName, base64 } of backup.images) {
     const newFileName = fileName.replace(/^[^.]+/, createId(context));
     await context.adapters.imageStorage.writeImageBase64(newFileName, base64);
     newFileNames.set(fileName, newFileName);
+    await onProgress(newFileNames.size / backup.images.length);
   }
   return renameImageReferences(backup.records, newFileNames);
 }

@@ -1,5 +1,4 @@
 import type { Backup } from "../../../src/domain/backup/backup";
-import { parseBackup } from "../../../src/domain/backup/parseBackup";
 import { DEFAULT_REMINDER_SETTINGS } from "../../../src/domain/reminderSettings";
 import { EMPTY_LEDGER_FILTER } from "../../../src/domain/transaction";
 import { changeChildPin, changeParentPin, clearChildPin } from "../../../src/services/auth/pins";
@@ -72,7 +71,7 @@ import {
   getActiveWishes,
   getBoughtWishItems,
 } from "../../../src/services/wishes/wishQueries";
-import { exportBackupText } from "../../support/backups";
+import { exportBackupText, readBackupText } from "../../support/backups";
 import {
   createChildContext,
   createLoggedOutContext,
@@ -117,7 +116,7 @@ beforeEach(async () => {
   wishItemId = insertWishItem(parentContext, { childId });
   requestId = insertSpendRequest(parentContext, { childId });
   unlockId = getBadges(parentContext, childId).unlocked[0]!.id;
-  backup = parseBackup(await exportBackupText(parentContext));
+  backup = await readBackupText(await exportBackupText(parentContext));
 });
 
 const PARENT_OPERATIONS: Operations = {
