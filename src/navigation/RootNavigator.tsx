@@ -1,5 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { View } from "react-native";
+import { AfterFirstPaint } from "../components/common/AfterFirstPaint";
 import { useAppStore } from "../hooks/useAppStore";
 import { RecoveryCodeStep } from "../screens/common/RecoveryCodeStep";
 import { hasHousehold } from "../services/household/setup";
@@ -32,12 +34,16 @@ export function RootNavigator(): ReactElement {
 
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   return (
-    <NavigationContainer
-      key={JSON.stringify(session)}
-      initialState={isNewHousehold ? ADD_FIRST_CHILD_STATE : undefined}
-      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
-    >
-      {renderNavigator()}
-    </NavigationContainer>
+    <View style={{ flex: 1, backgroundColor: colors.background }}>
+      {/* The previous session's screens disappear without waiting for the next ones. */}
+      <AfterFirstPaint key={JSON.stringify(session)}>
+        <NavigationContainer
+          initialState={isNewHousehold ? ADD_FIRST_CHILD_STATE : undefined}
+          theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
+        >
+          {renderNavigator()}
+        </NavigationContainer>
+      </AfterFirstPaint>
+    </View>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { DeferredContent } from "../../components/common/DeferredContent";
 import { Column } from "../../components/common/Flex";
 import { IconButton } from "../../components/common/IconButton";
@@ -13,6 +14,7 @@ import {
   type TransactionCategory,
 } from "../../domain/transaction";
 import type { ScreenProps } from "../../navigation/routes";
+import { SPACING } from "../../theme/layout";
 import { ChildScopedHeader } from "../common/ChildScopedHeader";
 import { FilteredLedger } from "./FilteredLedger";
 import { useLedgerScreen } from "./useLedgerScreen";
@@ -23,34 +25,33 @@ const CATEGORY_OPTIONS: ChoiceOption<TransactionCategory | null>[] = [
 ];
 
 export function LedgerScreen({ route }: ScreenProps<"Ledger">): ReactElement {
-  const { filter, isExporting, changeFilter, exportStatement } = useLedgerScreen(route.params.childId);
+  const { childId } = route.params;
+  const { filter, isExporting, changeFilter, exportStatement } = useLedgerScreen(childId);
   const exportButton = exportStatement && (
     <IconButton icon="share-outline" accessibilityLabel="Export a CSV statement" onPress={exportStatement} />
   );
-  const header = (
-    <Column gap="sm">
-      <ChildScopedHeader childId={route.params.childId} title="Ledger" trailing={exportButton} />
-      <SearchField
-        label="Search notes"
-        value={filter.noteQuery}
-        onChangeText={(noteQuery) => changeFilter({ noteQuery })}
-      />
-      <ChoiceChips
-        label="Category"
-        isLabelHidden
-        layout="scroll"
-        options={CATEGORY_OPTIONS}
-        value={filter.category}
-        onSelect={(category) => changeFilter({ category })}
-      />
-    </Column>
-  );
+  const header = <ChildScopedHeader childId={childId} title="Ledger" trailing={exportButton} />;
   return (
     <Screen isScrollable={false} header={header}>
+      <Column gap="sm" style={styles.filters}>
+        <SearchField
+          label="Search notes"
+          value={filter.noteQuery}
+          onChangeText={(noteQuery) => changeFilter({ noteQuery })}
+        />
+        <ChoiceChips
+          label="Category"
+          isLabelHidden
+          layout="scroll"
+          options={CATEGORY_OPTIONS}
+          value={filter.category}
+          onSelect={(category) => changeFilter({ category })}
+        />
+      </Column>
       {/* The search field paints each keystroke before the list follows. */}
       <DeferredContent>
         <FilteredLedger
-          childId={route.params.childId}
+          childId={childId}
           filter={filter}
           onClearFilter={() => changeFilter(EMPTY_LEDGER_FILTER)}
         />
@@ -59,3 +60,7 @@ export function LedgerScreen({ route }: ScreenProps<"Ledger">): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  filters: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
+});
