@@ -22,6 +22,7 @@ interface LedgerRow extends Transaction {
 const MATCHES_FILTER = `childId = $childId AND instr(searchText, $searchText) > 0
   AND ($category IS NULL OR category = $category)`;
 
+// As text, the dates of a month sort from `yyyy-MM` to `yyyy-MM-31`.
 // CROSS JOIN and the unary plus make the planner read one matching month at a time, until the page is full.
 const LEDGER_PAGE_SQL = `
   WITH matchingMonths AS (
@@ -33,12 +34,12 @@ const LEDGER_PAGE_SQL = `
     WHERE ${MATCHES_FILTER} AND (+date, sequence) < ($date, $sequence)
     ORDER BY month DESC, date DESC, sequence DESC LIMIT $limit
   ), entries AS (
-    SELECT *, LAG(month, 1, '${MAX_DATE}') OVER (ORDER BY date DESC, sequence DESC) AS previousMonth FROM page
+    SELECT *, LAG(month, 1, '${MAX_DATE}') OVER (ORDER BY date DESC, sequence DESC) AS previousRowMonth FROM page
   )
   SELECT ${TRANSACTION_COLUMNS},
     EXISTS (SELECT 1 FROM transactions WHERE source = 'reversal' AND sourceId = entries.id) AS isReversed,
     (SELECT COALESCE(SUM(amountMinor), 0) FROM monthlyTotals
-     WHERE childId = $childId AND month > entries.month AND month <= entries.previousMonth) AS laterMonthsMinor,
+     WHERE childId = $childId AND month > entries.month AND month <= entries.previousRowMonth) AS laterMonthsMinor,
     (SELECT COALESCE(SUM(amountMinor), 0) FROM transactions
      WHERE childId = $childId AND (date, sequence) > (entries.date, entries.sequence)
        AND date <= entries.month || '-31') AS restOfMonthMinor

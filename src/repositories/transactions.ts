@@ -6,8 +6,19 @@ import { refreshMonthlyTotals } from "./monthlyTotals";
 import { getRow, getScalar, insertRows, listRowsInBulk } from "./sql";
 
 /** Every column but `searchText`, which is derived from `note`. */
-export const TRANSACTION_COLUMNS =
-  "sequence, id, childId, amountMinor, category, note, source, sourceId, date, createdAt";
+const COLUMN_NAMES = [
+  "sequence",
+  "id",
+  "childId",
+  "amountMinor",
+  "category",
+  "note",
+  "source",
+  "sourceId",
+  "date",
+  "createdAt",
+];
+export const TRANSACTION_COLUMNS = COLUMN_NAMES.join(", ");
 
 /** The unary plus keeps the planner on the date index. */
 const AUTOMATIC_AFTER_DATE = "childId = $childId AND date > $date AND +source IN ('allowance', 'interest')";
@@ -22,7 +33,7 @@ export function getTransaction(database: Database, transactionId: string): Trans
 }
 
 export function listTransactions(database: Database): Transaction[] {
-  return listRowsInBulk(database, "transactions", TRANSACTION_COLUMNS.split(", "));
+  return listRowsInBulk(database, "transactions", COLUMN_NAMES);
 }
 
 /** Oldest first. */
@@ -80,11 +91,13 @@ export function sumAutomaticTransactionsAfter(
 /** Also deletes their reversals. */
 export function deleteAutomaticTransactionsAfter(database: Database, childId: string, date: LocalDate): void {
   const parameters = { $childId: childId, $date: date };
+  // A reversal has the date on which it was made, which can be any time before `date`.
+  const firstDate = findFirstTransactionDate(database, childId) ?? date;
   database.runSync(
     `DELETE FROM transactions
      WHERE source = 'reversal' AND sourceId IN (SELECT id FROM transactions WHERE ${AUTOMATIC_AFTER_DATE})`,
     parameters,
   );
   database.runSync(`DELETE FROM transactions WHERE ${AUTOMATIC_AFTER_DATE}`, parameters);
-  refreshMonthlyTotals(database, childId, date);
+  refreshMonthlyTotals(database, childId, firstDate);
 }

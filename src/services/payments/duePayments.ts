@@ -35,15 +35,15 @@ function calculateDueInterest({ database }: ServiceContext, rule: InterestRule, 
 
 /** Empty when there is nothing to pay. */
 function buildTransactions(context: ServiceContext, { source, rule, dueDate }: DuePayment): NewTransaction[] {
-  const { ruleId, amountMinor, note } =
+  const { sourceIdPrefix, amountMinor, note } =
     source === "allowance"
-      ? { ruleId: rule.id, amountMinor: rule.amountMinor, note: ALLOWANCE_NOTES[rule.frequency] }
+      ? { sourceIdPrefix: rule.id, amountMinor: rule.amountMinor, note: ALLOWANCE_NOTES[rule.frequency] }
       : {
-          ruleId: rule.childId,
+          sourceIdPrefix: rule.childId,
           amountMinor: calculateDueInterest(context, rule, dueDate),
           note: "Monthly interest",
         };
-  const sourceId = `${ruleId}:${dueDate}`;
+  const sourceId = `${sourceIdPrefix}:${dueDate}`;
   // deleteFutureTransactions moves lastPaidDate back, possibly past a date that has been paid.
   if (amountMinor === 0 || hasTransactionForSource(context.database, source, sourceId)) return [];
   const createdAt = toDate(dueDate).getTime();

@@ -1,8 +1,10 @@
+import { EMPTY_LEDGER_FILTER } from "../../../src/domain/transaction";
 import { getBadges } from "../../../src/services/badges/badges";
 import { runCatchUp } from "../../../src/services/catchUp";
 import { getChoreGroups } from "../../../src/services/chores/choreQueries";
 import { markChoreDone } from "../../../src/services/chores/choreWorkflow";
 import { reverseTransaction } from "../../../src/services/ledger/ledgerCommands";
+import { getLedgerPage } from "../../../src/services/ledger/ledgerQueries";
 import { editAllowanceRule } from "../../../src/services/payments/allowanceRules";
 import { deleteFutureTransactions, getFuturePayments } from "../../../src/services/payments/futurePayments";
 import { createParentContext } from "../../support/contexts";
@@ -47,6 +49,20 @@ it("removes the future payments and keeps manual entries", async () => {
 
   expect(getTransactions(context, childId)).toMatchObject([{ source: "manual" }]);
   expect(getBalanceMinor(context, childId)).toBe(50);
+});
+
+it("keeps running balances exact when it removes a reversal on the last day of a month", async () => {
+  const { context, childId } = await createFamily({ balanceMinor: 1000 });
+  insertAllowanceRule(context, { childId, startDate: "2027-02-08" });
+  runCatchUpOn(context, "2027-02-15");
+  runCatchUpOn(context, "2027-01-31");
+  reverseTransaction(context, getTransactions(context, childId).at(-1)!.id);
+
+  deleteFutureTransactions(context);
+
+  expect(getLedgerPage(context, childId, EMPTY_LEDGER_FILTER, null).entries).toMatchObject([
+    { balanceAfterMinor: 1000 },
+  ]);
 });
 
 it.each(["2027-01-08", "2027-01-10", "2027-01-11", "2027-01-12"])(
