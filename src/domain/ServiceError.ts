@@ -31,6 +31,7 @@ export type ErrorCode =
   | "pin_hash_unreadable"
   | "reason_required"
   | "reason_too_long"
+  | "session_ended"
   | "title_required"
   | "title_too_long"
   | "unauthorized"

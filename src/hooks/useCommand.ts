@@ -1,4 +1,5 @@
 import { useRef, useState } from "react";
+import { ServiceError } from "../domain/ServiceError";
 import type { ServiceContext } from "../services/context";
 import { toUserError, type UserError } from "../text/errorMessages";
 import { DOUBLE_TAP_INTERVAL_MS } from "../theme/doubleTap";
@@ -47,13 +48,25 @@ export function useCommand<Args extends unknown[], Result>(
     onError?.();
   }
 
+  function runWithProgress(args: Args): Promise<Result> {
+    return trackProgress((showProgress) => {
+      const { context } = store.getState();
+      // Work that yields is paused in the background, where its session can expire.
+      async function onProgress(newRatio: number): Promise<void> {
+        await showProgress(newRatio);
+        if (store.getState().context.session !== context.session) {
+          throw new ServiceError("session_ended", `session ended at progress ratio ${newRatio}`);
+        }
+      }
+      return command({ ...context, onProgress }, ...args);
+    });
+  }
+
   async function run(...args: Args): Promise<void> {
     if (!isRepeatable && performance.now() < blockedUntil.current) return;
     blockedUntil.current = Infinity;
     try {
-      const result = await (isSlow
-        ? trackProgress((onProgress) => command({ ...store.getState().context, onProgress }, ...args))
-        : command(store.getState().context, ...args));
+      const result = await (isSlow ? runWithProgress(args) : command(store.getState().context, ...args));
       blockedUntil.current = performance.now() + DOUBLE_TAP_INTERVAL_MS;
       setError(null);
       store.getState().invalidateQueries();

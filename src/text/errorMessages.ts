@@ -79,6 +79,7 @@ const USER_ERRORS: Record<ErrorCode, Omit<UserError, "code">> = {
   reason_too_long: { field: "reason", message: TEXT_TOO_LONG_MESSAGE },
   title_required: { field: "title", message: "Give it a name" },
   title_too_long: { field: "title", message: TEXT_TOO_LONG_MESSAGE },
+  session_ended: { message: "You were logged out before that finished. Nothing has changed." },
   unauthorized: { message: "You can't do that from this profile" },
   unknown_currency: { message: "Choose a currency from the list" },
   url_required: { field: "url", message: "We can't find a link in that. A link starts with http or https." },

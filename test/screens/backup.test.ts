@@ -3,7 +3,8 @@ import { getChildren } from "../../src/services/children/childQueries";
 import { exportBackupText } from "../support/backups";
 import { createTestContext } from "../support/contexts";
 import { createFamily } from "../support/createFamily";
-import { renderApp } from "../support/renderApp";
+import { insertChild } from "../support/factories";
+import { advanceTimers, backgroundApp, renderApp } from "../support/renderApp";
 import { setDatabaseReadOnly } from "../support/setDatabaseReadOnly";
 import {
   choosePin,
@@ -37,6 +38,21 @@ describe("Save a backup", () => {
       { fileName: "Oinkpot-backup-2027-01-08.json" },
     ]);
     expect(screen.getByText("Last backup: Today")).toBeOnTheScreen();
+  });
+
+  it("shares nothing when the session expires while the backup is being prepared", async () => {
+    const { context } = await createFamily();
+    const { fileTransfer, imageStorage } = context.adapters;
+    insertChild(context, { name: "Leo", avatarUri: await imageStorage.importImage("photo") });
+    imageStorage.readImageBase64 = () => new Promise((resolve) => setTimeout(resolve, 5000, "AAAA"));
+    await renderApp(context);
+    await openProtectedSetting("Save a backup");
+
+    await backgroundApp(context, 6 * 60_000);
+    await advanceTimers(5000);
+
+    expect(fileTransfer.sharedFiles).toEqual([]);
+    expect(screen.getByText(/^You were logged out before that finished/)).toBeOnTheScreen();
   });
 
   it("reports a file that cannot be written and records no date", async () => {

@@ -149,7 +149,7 @@ export const BACKUP_HEADER_SCHEMA = v.object({
 const unparsedRows = v.array(v.unknown());
 
 /** The file without its rows, which are many, and so are parsed one at a time with `ROW_SCHEMAS`. */
-export const BACKUP_OUTLINE_SCHEMA = v.object({
+export const BACKUP_TOP_LEVEL_SCHEMA = v.object({
   format: v.literal(BACKUP_FORMAT),
   version: v.literal(BACKUP_VERSION),
   createdAt: timestamp,

@@ -3,7 +3,7 @@ import type { ProgressListener } from "../progress";
 import { ServiceError } from "../ServiceError";
 import { assertConsistentRecords } from "./assertConsistentRecords";
 import { BACKUP_FORMAT, BACKUP_VERSION, type Backup } from "./backup";
-import { BACKUP_HEADER_SCHEMA, BACKUP_OUTLINE_SCHEMA, ROW_SCHEMAS } from "./backupSchema";
+import { BACKUP_HEADER_SCHEMA, BACKUP_TOP_LEVEL_SCHEMA, ROW_SCHEMAS } from "./backupSchema";
 
 const IMAGE_FILE_NAME = /^[\w-]+\.[a-z]{3,4}$/;
 const ROWS_PER_PROGRESS_REPORT = 50;
@@ -52,11 +52,12 @@ function parseValue<Output>(schema: v.GenericSchema<Output>, value: unknown, pat
   const result = v.safeParse(schema, value, { abortEarly: true });
   if (result.success) return result.output;
   const [issue] = result.issues;
-  throw new ServiceError("backup_inconsistent", `${path}.${v.getDotPath(issue) ?? ""}: ${issue.message}`);
+  const issuePath = [path, v.getDotPath(issue)].filter(Boolean).join(".");
+  throw new ServiceError("backup_inconsistent", `${issuePath}: ${issue.message}`);
 }
 
 async function parseFields(content: unknown, onProgress: ProgressListener): Promise<Backup> {
-  const { records, images, ...header } = parseValue(BACKUP_OUTLINE_SCHEMA, content, "backup");
+  const { records, images, ...header } = parseValue(BACKUP_TOP_LEVEL_SCHEMA, content, "backup");
   const tables = { ...records, images };
   const rowCount = Object.values(tables).reduce((count, rows) => count + rows.length, 0);
   let parsedCount = 0;
