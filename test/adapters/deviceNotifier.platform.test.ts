@@ -1,5 +1,5 @@
 import * as Notifications from "expo-notifications";
-import { Platform } from "react-native";
+import { AppState, Platform } from "react-native";
 import { createDeviceNotifier } from "../../src/adapters/device/createDeviceNotifier";
 
 jest.mock("expo-notifications", () => ({
@@ -58,6 +58,16 @@ describe("the device notifier", () => {
     await notifier.schedule("reminder-0", new Date(2027, 0, 9, 9), "It's payday");
 
     expect(notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(2);
+  });
+
+  it("repeats a request after the app has been in the background", async () => {
+    const notifier = createDeviceNotifier();
+    await notifier.cancel("reminder-0");
+    jest.mocked(AppState.addEventListener).mock.lastCall![1]("background");
+
+    await notifier.cancel("reminder-0");
+
+    expect(notifications.cancelScheduledNotificationAsync).toHaveBeenCalledTimes(2);
   });
 
   it("repeats a request that failed", async () => {

@@ -1,5 +1,5 @@
 import * as Notifications from "expo-notifications";
-import { Linking, Platform } from "react-native";
+import { AppState, Linking, Platform } from "react-native";
 import type { NotificationPermission, Notifier } from "../Notifier";
 
 const CHANNEL_ID = "reminders";
@@ -45,14 +45,20 @@ export function createDeviceNotifier(): Notifier {
       shouldSetBadge: false,
     }),
   });
-  const appliedStateById = new Map<string, string>();
+  const requestedStateById = new Map<string, string>();
+  // iOS stores a date as an interval, so a change of the clock needs every reminder scheduled again.
+  AppState.addEventListener("change", () => requestedStateById.clear());
 
   /** Every command plans all reminders again, and few of them change. */
   async function applyIfChanged(id: string, state: string, applyState: () => Promise<void>): Promise<void> {
-    if (appliedStateById.get(id) === state) return;
-    appliedStateById.delete(id);
-    await applyState();
-    appliedStateById.set(id, state);
+    if (requestedStateById.get(id) === state) return;
+    requestedStateById.set(id, state);
+    try {
+      await applyState();
+    } catch (error) {
+      requestedStateById.delete(id);
+      throw error;
+    }
   }
 
   return {
