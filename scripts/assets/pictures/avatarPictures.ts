@@ -4,7 +4,7 @@ import { CAT, FOX, FROG, OWL, PANDA, RABBIT, WOLF } from "./animalAvatars";
 import { ASTRONAUT, DINOSAUR, HEADPHONES, ROBOT, UNICORN } from "./characterAvatars";
 import { definePicture, VIEW_BOX_SIZE } from "./pictureDefinition";
 
-const MAX_SIZE = 104;
+const MAX_SIZES = { small: 48, large: 104 };
 
 const AVATARS: Record<AvatarIcon, { backgroundColor: string; shapes: Shape[] }> = {
   fox: { backgroundColor: "#FFE2C7", shapes: FOX },
@@ -22,7 +22,9 @@ const AVATARS: Record<AvatarIcon, { backgroundColor: string; shapes: Shape[] }> 
 };
 
 /** Squares whose subject fits the inscribed circle. */
-export const AVATAR_PICTURES = Object.entries(AVATARS).map(([icon, { backgroundColor, shapes }]) => {
+export const AVATAR_PICTURES = Object.entries(AVATARS).flatMap(([icon, { backgroundColor, shapes }]) => {
   const background = fillRect(0, 0, VIEW_BOX_SIZE, VIEW_BOX_SIZE, 0, backgroundColor);
-  return definePicture(`avatars/${icon}`, MAX_SIZE, [background, ...shapes]);
+  return Object.entries(MAX_SIZES).map(([variant, maxSize]) =>
+    definePicture(`avatars/${icon}-${variant}`, maxSize, [background, ...shapes]),
+  );
 });

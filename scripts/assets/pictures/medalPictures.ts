@@ -4,8 +4,7 @@ import { createMedal, type MedalColors } from "./medal";
 import { MEDAL_EMBLEMS, type EmblemColors } from "./medalEmblems";
 import { definePicture } from "./pictureDefinition";
 
-const MAX_LOCKED_SIZE = 148;
-const MAX_UNLOCKED_SIZE = 224;
+const MAX_SIZE = 160;
 
 const MEDAL_COLORS: Record<BadgeKey, MedalColors> = {
   first_coin: { light: "#FFE07D", base: "#F5A011", dark: "#B85F05" },
@@ -43,15 +42,14 @@ export const MEDAL_PICTURES = BADGE_KEYS.flatMap((badgeKey) =>
   [
     {
       variant: "unlocked",
-      maxSize: MAX_UNLOCKED_SIZE,
       colors: { ...MEDAL_COLORS[badgeKey], ...EMBLEM_COLORS },
     },
-    { variant: "light", maxSize: MAX_LOCKED_SIZE, colors: LOCKED_COLORS.light },
-    { variant: "dark", maxSize: MAX_LOCKED_SIZE, colors: LOCKED_COLORS.dark },
-  ].map(({ variant, maxSize, colors }) =>
+    { variant: "light", colors: LOCKED_COLORS.light },
+    { variant: "dark", colors: LOCKED_COLORS.dark },
+  ].map(({ variant, colors }) =>
     definePicture(
       `medals/${badgeKey}-${variant}`,
-      maxSize,
+      MAX_SIZE,
       createMedal(colors, MEDAL_EMBLEMS[badgeKey](colors)),
     ),
   ),
