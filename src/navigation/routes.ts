@@ -1,4 +1,4 @@
-import type { NavigatorScreenParams } from "@react-navigation/native";
+import { CommonActions, type NavigatorScreenParams } from "@react-navigation/native";
 import type { AllowanceRule } from "../domain/allowanceRule";
 import type { Child, ChildIdentity } from "../domain/child";
 import type { Chore } from "../domain/chore";
@@ -68,3 +68,6 @@ export type StackParamList = {
 export interface ScreenProps<Name extends keyof (StackParamList & TabParamList)> {
   route: { params: (StackParamList & TabParamList)[Name] };
 }
+
+/** Discards every covered screen, which would otherwise show deleted children until it has read again. */
+export const RESET_TO_HOME = CommonActions.reset({ routes: [{ name: "Tabs" }] });

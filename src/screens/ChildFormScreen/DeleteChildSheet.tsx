@@ -1,10 +1,10 @@
-import { StackActions } from "@react-navigation/native";
 import { useState, type ReactElement } from "react";
 import { ConfirmSheet } from "../../components/common/ConfirmSheet";
 import { TextField } from "../../components/forms/TextField";
 import type { Child } from "../../domain/child";
 import { useCommand } from "../../hooks/useCommand";
 import type { DiscardGuard } from "../../hooks/useDiscardGuard";
+import { RESET_TO_HOME } from "../../navigation/routes";
 import { removeChild } from "../../services/children/childCommands";
 
 interface DeleteChildSheetProps {
@@ -18,7 +18,7 @@ export function DeleteChildSheet({ child, guard, onClose }: DeleteChildSheetProp
   const removal = useCommand(removeChild, {
     showsFieldErrors: true,
     isSlow: true,
-    onSuccess: () => guard.leaveForm(StackActions.popToTop()),
+    onSuccess: () => guard.leaveForm(RESET_TO_HOME),
   });
   return (
     <ConfirmSheet
