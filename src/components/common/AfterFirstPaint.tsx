@@ -1,9 +1,7 @@
-import { startTransition, useEffect, useState, type ReactNode } from "react";
+import type { ReactNode } from "react";
+import { useIsAfterFirstPaint } from "../../hooks/useIsAfterFirstPaint";
 
-/** Mounts `children` in a later, interruptible render, so that the tap which shows them responds in its own frame. */
+/** Mounts `children` in a later render, so that the tap which shows them responds in its own frame. */
 export function AfterFirstPaint({ children }: { children: ReactNode }): ReactNode {
-  // Inside a render that useDeferredValue had scheduled, nested deferred content would mount at once.
-  const [isMounted, setIsMounted] = useState(false);
-  useEffect(() => startTransition(() => setIsMounted(true)), []);
-  return isMounted && children;
+  return useIsAfterFirstPaint() && children;
 }

@@ -1,4 +1,5 @@
-import { useDeferredValue, type ReactElement } from "react";
+import type { ReactElement } from "react";
+import { useIsAfterFirstPaint } from "../../hooks/useIsAfterFirstPaint";
 import type { ButtonAction } from "./Button";
 import { Card } from "./Card";
 import { Column } from "./Flex";
@@ -17,7 +18,7 @@ interface SectionProps {
 }
 
 export function Section({ title, action, children, isList }: SectionProps): ReactElement | null {
-  const mountedChildren = children.slice(0, useDeferredValue(Infinity, INITIAL_CHILD_COUNT));
+  const mountedChildren = useIsAfterFirstPaint() ? children : children.slice(0, INITIAL_CHILD_COUNT);
   if (children.length === 0) return null;
   return (
     <Column>
