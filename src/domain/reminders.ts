@@ -1,14 +1,14 @@
 import { set } from "date-fns/set";
 import { iterateScheduledPayments, type AllowancePlan } from "./allowanceRule";
 import type { ChildIdentity } from "./child";
-import type { Chore } from "./chore";
+import { getNextOccurrenceDate, hasSuccessor, type Chore } from "./chore";
 import { shiftDate, toDate, toLocalDate, type LocalDate } from "./localDate";
 import { REMINDER_KINDS, type ReminderKind, type ReminderSettings } from "./reminderSettings";
 
 interface ReminderSources {
   children: ChildIdentity[];
   allowancePlans: AllowancePlan[];
-  openChores: Chore[];
+  undecidedChores: Chore[];
   inboxCount: number;
 }
 
@@ -57,9 +57,15 @@ function listAllowanceTexts(
   return texts;
 }
 
-function listChoreTexts({ children, openChores }: ReminderSources, firstDate: LocalDate): DatedText[] {
+/** A finished repeating chore returns on its next date, whether or not a parent has decided by then. */
+function isChoreDue(chore: Chore, date: LocalDate): boolean {
+  const firstDate = chore.status === "open" ? chore.availableDate : getNextOccurrenceDate(chore);
+  return !hasSuccessor(chore) && firstDate !== null && firstDate <= date;
+}
+
+function listChoreTexts({ children, undecidedChores }: ReminderSources, firstDate: LocalDate): DatedText[] {
   return listDailyDates(firstDate).flatMap((date) => {
-    const childIds = openChores.filter((chore) => chore.availableDate <= date).map((chore) => chore.childId);
+    const childIds = undecidedChores.filter((chore) => isChoreDue(chore, date)).map((chore) => chore.childId);
     return childIds.length > 0
       ? [{ date, text: `Chores are waiting for ${joinNames(children, childIds)}.` }]
       : [];

@@ -25,7 +25,10 @@ function scheduleReminders(context: ServiceContext, settings: ReminderSettings):
   const sources = {
     children: listChildren(database),
     allowancePlans: listAllowanceRules(database),
-    openChores: listUndecidedChores(database, "open", null),
+    undecidedChores: [
+      ...listUndecidedChores(database, "open", null),
+      ...listUndecidedChores(database, "finished", null),
+    ],
     inboxCount: countItemsAwaitingDecision(database),
   };
   return replaceScheduledReminders(

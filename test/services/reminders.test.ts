@@ -50,6 +50,20 @@ it("schedules one reminder without amounts for each due date", async () => {
   ]);
 });
 
+it.each([
+  ["daily", new Date("2027-01-09T17:00")],
+  ["none", undefined],
+] as const)(
+  "plans the next reminder of a finished chore with repeat %s for %s",
+  async (repeat, expectedTime) => {
+    insertChore(context, { childId, repeat, status: "finished" });
+
+    await enableReminders(["chores"]);
+
+    expect(getScheduledReminders()[0]?.when).toEqual(expectedTime);
+  },
+);
+
 it("starts chore reminders on the chore's availableDate", async () => {
   insertChore(context, { childId, availableDate: "2027-01-11" });
 
