@@ -47,10 +47,12 @@ export function listEffectiveTransactionsAfter(
   );
 }
 
+/** A starting balance, whose `sourceId` is its `childId`, was saved earlier and is not income. */
 export function listCategoryFlows(database: Database, childId: string, month: LocalMonth): CategoryFlow[] {
   return database.getAllSync(
     `SELECT category, SUM(MAX(amountMinor, 0)) AS creditMinor, SUM(MAX(-amountMinor, 0)) AS debitMinor
-     FROM effectiveTransactions WHERE childId = ? AND date >= ? AND date < ? GROUP BY category`,
+     FROM effectiveTransactions
+     WHERE childId = ? AND date >= ? AND date < ? AND sourceId IS NOT childId GROUP BY category`,
     [childId, getFirstDateOfMonth(month), getFirstDateOfMonth(shiftMonth(month, 1))],
   );
 }

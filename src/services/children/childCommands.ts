@@ -55,7 +55,8 @@ export function createChild(
         category: "other",
         note: "Starting balance",
         source: "manual",
-        sourceId: null,
+        // Marks the entry, so that the monthly summary can leave it out.
+        sourceId: childId,
       },
     ]);
   });

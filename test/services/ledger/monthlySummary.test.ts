@@ -1,3 +1,4 @@
+import { createChild } from "../../../src/services/children/childCommands";
 import { reverseTransaction } from "../../../src/services/ledger/ledgerCommands";
 import {
   findFirstLedgerMonth,
@@ -6,7 +7,7 @@ import {
 } from "../../../src/services/ledger/ledgerQueries";
 import { type TestContext } from "../../support/contexts";
 import { createFamily } from "../../support/createFamily";
-import { insertTransaction } from "../../support/factories";
+import { buildChildInput, insertTransaction } from "../../support/factories";
 
 let context: TestContext;
 let childId: string;
@@ -31,6 +32,12 @@ it("sums income by category, spending and the share saved", () => {
     spentMinor: 250,
     savedRatio: 0.75,
   });
+});
+
+it("does not count a starting balance as income", () => {
+  const newChildId = createChild(context, buildChildInput(), 8525);
+
+  expect(getMonthlySummary(context, newChildId, "2027-01").incomeMinor).toBe(0);
 });
 
 it("excludes a reversed transaction and its reversal in a later month", () => {
