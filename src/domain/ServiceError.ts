@@ -36,6 +36,7 @@ export type ErrorCode =
   | "title_too_long"
   | "unauthorized"
   | "unknown_currency"
+  | "url_already_listed"
   | "url_required"
   | "wish_already_requested";
 

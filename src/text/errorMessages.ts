@@ -82,6 +82,7 @@ const USER_ERRORS: Record<ErrorCode, Omit<UserError, "code">> = {
   session_ended: { message: "You were logged out before that finished. Nothing has changed." },
   unauthorized: { message: "You can't do that from this profile" },
   unknown_currency: { message: "Choose a currency from the list" },
+  url_already_listed: { field: "url", message: "That one is already on the wishlist" },
   url_required: { field: "url", message: "We can't find a link in that. A link starts with http or https." },
   wish_already_requested: { message: "You've already asked for that wish" },
 };

@@ -209,3 +209,13 @@ describe("requests in the Inbox", () => {
     expect(screen.getByText("You have that one")).toBeOnTheScreen();
   });
 });
+
+it("names the linked wish in the Inbox when the reason does not", async () => {
+  const wishItemId = insertWishItem(context, { childId, title: "Headphones" });
+  insertSpendRequest(context, { childId, wishItemId, reason: "Lunch" });
+  await renderApp(context);
+
+  await openTab("Inbox");
+
+  expect(screen.getByText(/For the wish “Headphones”/)).toBeOnTheScreen();
+});

@@ -23,10 +23,13 @@ export function RequestRow({
 }: RequestRowProps): ReactElement {
   const formatter = useFormatter();
   const { request, child, wishItem } = pendingRequest;
+  const balanceAfter = describeBalanceAfterSpending(child.balanceMinor, amountMinor, formatter);
+  // Approval marks the wish item as bought, so it is named even when the reason was edited.
+  const hasUnnamedWishItem = wishItem !== null && wishItem.title !== request.reason;
   return (
     <ListRow
       title={request.reason}
-      subtitle={describeBalanceAfterSpending(child.balanceMinor, amountMinor, formatter)}
+      subtitle={hasUnnamedWishItem ? `For the wish “${wishItem.title}”\n${balanceAfter}` : balanceAfter}
       subtitleColor={amountMinor > child.balanceMinor ? "error" : "muted"}
       leading={
         wishItem ? (

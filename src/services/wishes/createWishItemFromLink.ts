@@ -4,6 +4,7 @@ import { findProductUrl, upgradeToHttps } from "../../domain/productPage/product
 import { ServiceError } from "../../domain/ServiceError";
 import { MAX_TEXT_LENGTH, truncateText } from "../../domain/text";
 import type { WishItem } from "../../domain/wishItem";
+import { listActiveWishItems } from "../../repositories/wishItems";
 import { assertOwnerOrParent } from "../auth/authorization";
 import type { ServiceContext } from "../context";
 import { getDisplayCurrency } from "../household/currency";
@@ -43,6 +44,12 @@ export async function createWishItemFromLink(
   assertOwnerOrParent(context.session, childId);
   const url = findProductUrl(pastedText);
   if (url === null) throw new ServiceError("url_required", "pastedText contains no http(s) URL");
+  if (listActiveWishItems(context.database, childId).some((wishItem) => wishItem.url === url)) {
+    throw new ServiceError(
+      "url_already_listed",
+      `childId ${childId} has an active wish item with url ${url}`,
+    );
+  }
 
   const product = await fetchProduct(context, url, signal).catch(() => null);
   if (signal.aborted) return null;

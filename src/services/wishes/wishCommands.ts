@@ -42,17 +42,21 @@ export function createWishItem(context: ServiceContext, childId: string, input: 
   return wishItem;
 }
 
-/** A pending request for the old price follows the new one. */
+/** A pending request for the old title or price follows the new one. */
 export function editWishItem(context: ServiceContext, wishItemId: string, input: WishItemInput): void {
   const { database } = context;
   const wishItem = getWishItem(database, wishItemId);
   assertOwnerOrParent(context.session, wishItem.childId);
   assertWishItemActive(wishItem);
   runInTransaction(context, () => {
-    updateWishItem(database, wishItemId, validateWishItemInput(context, input));
+    const changes = validateWishItemInput(context, input);
+    updateWishItem(database, wishItemId, changes);
     const request = findPendingRequestForWishItem(database, wishItemId);
-    if (request?.amountMinor === wishItem.priceMinor && input.priceMinor !== null) {
-      updateSpendRequest(database, request.id, { amountMinor: input.priceMinor });
+    if (request?.reason === wishItem.title) {
+      updateSpendRequest(database, request.id, { reason: changes.title });
+    }
+    if (request?.amountMinor === wishItem.priceMinor && changes.priceMinor !== null) {
+      updateSpendRequest(database, request.id, { amountMinor: changes.priceMinor });
     }
   });
   deleteUnreferencedImages(context);

@@ -27,6 +27,12 @@ it("saves the title, price and image of the link in shared text", async () => {
   ]);
 });
 
+it("refuses the link of an active wish item", async () => {
+  await pasteLink(ROBOT_URL);
+
+  await expect(pasteLink(ROBOT_URL)).rejects.toThrow(matchErrorCode("url_already_listed"));
+});
+
 it.each([
   ["no price", "https://shop.example/dragon-book", { status: "missing" }],
   ["another currency", "https://shop.example/skateboard", { status: "foreign", currencyCode: "USD" }],

@@ -54,3 +54,12 @@ it.each([
     expect(getInbox(context).requests).toMatchObject([{ request: { amountMinor: expectedMinor } }]);
   },
 );
+
+it("gives a pending request the new title of its wish item", () => {
+  const wishItemId = insertWishItem(context, { childId, title: "Football" });
+  insertSpendRequest(context, { childId, wishItemId, reason: "Football" });
+
+  editWishItem(context, wishItemId, buildWishItemInput({ title: "Red football" }));
+
+  expect(getInbox(context).requests).toMatchObject([{ request: { reason: "Red football" } }]);
+});
