@@ -138,6 +138,16 @@ describe("Chores", () => {
     expect(getControl("button", "Mark done")).toBeOnTheScreen();
   });
 
+  it("gives a rejected weekly chore one more attempt", async () => {
+    insertChore(context, { childId, title: "Wash the car", repeat: "weekly", status: "rejected" });
+    await openChores();
+
+    await pressButton("More for Wash the car");
+    await pressButton("Let them try again");
+
+    expect(getControl("button", "Mark done: Wash the car")).toBeOnTheScreen();
+  });
+
   it("shows the five newest approved chores until older ones are requested", async () => {
     for (let index = 0; index < 7; index += 1) markChoreDone(context, insertChore(context, { childId }));
     await openChores();

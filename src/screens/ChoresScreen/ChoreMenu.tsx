@@ -29,6 +29,13 @@ export function ChoreMenu({ chore, onDecline, onRemove, onClose }: ChoreMenuProp
   }
   if (isChoreReopenable(chore)) {
     actions.push({ label: "Reopen", icon: "refresh", onPress: () => reopening.run(chore.id) });
+  } else if (chore.status === "rejected") {
+    actions.push({
+      label: "Let them try again",
+      description: "Adds it to their chores now, just once",
+      icon: "refresh",
+      onPress: () => duplication.run([chore.childId], { ...chore, repeat: "none" }),
+    });
   }
   if (chore.status === "approved" && chore.repeat === "none") {
     actions.push({

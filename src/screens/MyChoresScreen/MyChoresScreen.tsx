@@ -57,7 +57,7 @@ export function MyChoresScreen({ route }: ScreenProps<"MyChores">): ReactElement
         />
       )}
       {hasChores(groups) && groups.available.length === 0 && (
-        <Banner tone="mint" icon="sparkles" text="All done for today!" />
+        <Banner tone="mint" icon="sparkles" text="Nothing more to do today" />
       )}
       {ageView === "young" ? (
         <ChoreTiles groups={groups} onFinish={finishOwnChore} onRevert={revertOwnChore} />
