@@ -11,6 +11,10 @@ import { GradientCard } from "../common/GradientCard";
 import { ListRow } from "../common/ListRow";
 import { Section } from "../common/Section";
 
+const REPLACEMENT_WARNING =
+  "This replaces every child and record on this phone. Your PIN and recovery code stay the same.";
+const NEW_DEVICE_WARNING = "A backup holds no PINs or reminders, so set those again afterwards.";
+
 interface BackupPreviewProps {
   backup: Backup;
   isReplacing: boolean;
@@ -37,13 +41,7 @@ export function BackupPreview({ backup, isReplacing }: BackupPreviewProps): Reac
           {`${pluralize("child", children.length, true)} · ${pluralize("ledger entry", transactions.length, true)}`}
         </AppText>
       </GradientCard>
-      {isReplacing && (
-        <Banner
-          tone="gold"
-          icon="warning"
-          text="This replaces every child and record on this phone. Your PIN and recovery code stay the same."
-        />
-      )}
+      <Banner tone="gold" icon="warning" text={isReplacing ? REPLACEMENT_WARNING : NEW_DEVICE_WARNING} />
       <Section title="Balances in this backup" isList>
         {children.map((child) => (
           <ListRow
