@@ -18,7 +18,7 @@ test("inbox @main", async ({ page }) => {
   await captureState(page, "approvals-inbox-decline");
 });
 
-test("chores", async ({ page }) => {
+test("chores @main", async ({ page }) => {
   await openTab(page, "Chores");
   await captureScrolled(page, "approvals-chores");
   await page

@@ -34,6 +34,8 @@ export async function capturePaused(
 
 /** Also checks both colour schemes with axe-core, which needs running timers. */
 export async function captureState(page: Page, name: string) {
+  // A screen mounts in several deferred renders.
+  await page.waitForTimeout(2 * RENDER_DELAY_MS);
   await saveScreenshots(page, name, async () => {
     expect.soft(await listAccessibilityViolations(page), `accessibility of ${name}`).toEqual([]);
   });

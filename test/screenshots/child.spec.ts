@@ -78,6 +78,7 @@ test("link form", async ({ page }) => {
 
 for (const slug of ["toy-robot", "dragon-book", "skateboard", "offline"]) {
   test(`wish from ${slug}`, async ({ page }) => {
+    await openPreview(page, { scenario: "new-child" });
     await pressButton(page, "Mia");
     await openTab(page, "Wishlist");
     await pressButton(page, "Add from link");

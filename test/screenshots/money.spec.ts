@@ -62,7 +62,7 @@ test("edit child", async ({ page }) => {
   await captureState(page, "money-edit-child-delete");
 });
 
-test("allowance and interest", async ({ page }) => {
+test("allowance and interest @main", async ({ page }) => {
   await openTab(page, "Allowance");
   await captureState(page, "money-allowance");
   await pressButton(page, "Add an allowance for Mia");

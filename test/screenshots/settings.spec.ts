@@ -18,7 +18,7 @@ test.beforeEach(async ({ page }) => {
   await openTab(page, "Settings");
 });
 
-test("settings", async ({ page }) => {
+test("settings @main", async ({ page }) => {
   await findControl(page, "switch", "Payday").click();
   await captureScrolled(page, "settings");
   await pressButton(page, "Privacy");

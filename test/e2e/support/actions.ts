@@ -64,5 +64,6 @@ export async function logInAsParent(page: Page) {
 /** Waits for Child Home, and dismisses each badge celebration that covers it. */
 export async function dismissBadges(page: Page) {
   await page.locator("[role=tablist]").waitFor({ state: "attached" });
-  while (await findControl(page, "button", "Continue").isVisible()) await pressButton(page, "Continue");
+  const celebration = page.getByRole("dialog", { name: "New badge" });
+  while (await celebration.isVisible()) await pressButton(page, "Continue");
 }

@@ -9,5 +9,5 @@ export async function openPreview(
   { scenario = "first-run", date = "2027-01-08", locale = "en-GB" }: PreviewOptions = {},
 ) {
   await page.goto(buildAppQuery({ scenario, date, locale }));
-  await page.locator("#root > *").first().waitFor({ state: "attached", timeout: SEED_TIMEOUT_MS });
+  await page.getByRole("button").first().waitFor({ timeout: SEED_TIMEOUT_MS });
 }
