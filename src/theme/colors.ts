@@ -19,7 +19,7 @@ export interface Theme {
     placeholder: string;
     onGradient: string;
     insetOnGradient: string;
-    /** Behind icons only: it is too light for text. */
+    /** Behind icons and bars only: it is too light for text. */
     raisedOnGradient: string;
     /** The start of the teen view's card gradient. */
     darkCard: string;

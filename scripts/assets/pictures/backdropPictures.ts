@@ -50,7 +50,7 @@ export const BACKDROP_PICTURES: PictureDefinition[] = [
   defineScreenBackground("screen-dark", DARK_THEME),
   defineGradient(
     "card-glow",
-    serializeFade("ellipse", { cx: 82, cy: 60, rx: 42, ry: 90, opacity: 0.18 }, WHITE),
+    serializeFade("ellipse", { cx: 82, cy: 30, rx: 42, ry: 52, opacity: 0.18 }, WHITE),
   ),
   defineGradient(
     "celebration",

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { MonthlySummary } from "../../domain/monthlySummary";
+import { useCompactLayout } from "../../hooks/useCompactLayout";
 import { useFormatter } from "../../hooks/useFormatter";
 import { roundToPercent } from "../../text/roundToPercent";
 import { CATEGORY_LABELS } from "../../text/transactionLabels";
@@ -33,6 +34,7 @@ function listBars({ incomeByCategory, spentMinor }: MonthlySummary): SummaryBar[
 export function MonthSummaryCard({ summary }: { summary: MonthlySummary }): ReactElement {
   const { formatMoney, formatSignedMoney, formatPercent } = useFormatter();
   const { colors, tones } = useTheme();
+  const { hasLargeText } = useCompactLayout();
   const { incomeMinor, spentMinor, savedRatio } = summary;
   const bars = listBars(summary);
   const maxMinor = Math.max(...bars.map((bar) => Math.abs(bar.amountMinor)));
@@ -48,9 +50,17 @@ export function MonthSummaryCard({ summary }: { summary: MonthlySummary }): Reac
 
   return (
     <Card>
-      <Row gap="sm">
+      <Row gap="sm" style={hasLargeText && styles.wrapping}>
         {totals.map(({ label, text, tone }) => (
-          <View key={label} accessible style={[styles.total, { backgroundColor: tones[tone].background }]}>
+          <View
+            key={label}
+            accessible
+            style={[
+              styles.total,
+              hasLargeText && styles.fullWidth,
+              { backgroundColor: tones[tone].background },
+            ]}
+          >
             <AppText variant="captionStrong" color={tone} align="center">
               {label}
             </AppText>
@@ -98,5 +108,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderRadius: RADII.control,
   },
+  wrapping: { flexWrap: "wrap" },
+  fullWidth: { minWidth: "100%" },
   bar: { minWidth: 8, height: 8, borderRadius: RADII.pill },
 });

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import type { ChildColor } from "../../domain/child";
 import type { HistoryRange } from "../../domain/historyRange";
+import { useCompactLayout } from "../../hooks/useCompactLayout";
 import type { SavingsHistory } from "../../hooks/useSavingsHistory";
 import { SegmentedControl } from "../common/SegmentedControl";
 import { toOptions } from "../forms/toOptions";
@@ -21,6 +22,7 @@ interface SavingsHistoryViewProps {
 
 /** The chart with its range control. */
 export function SavingsHistoryView({ history, childColor }: SavingsHistoryViewProps): ReactElement {
+  const { hasLargeText } = useCompactLayout();
   const { points, projection, range, setRange } = history;
   const [width, setWidth] = useState(0);
   return (
@@ -38,6 +40,7 @@ export function SavingsHistoryView({ history, childColor }: SavingsHistoryViewPr
         accessibilityLabel="Chart range"
         options={RANGE_OPTIONS}
         value={range}
+        columnCount={hasLargeText ? 2 : undefined}
         onChange={setRange}
       />
     </>

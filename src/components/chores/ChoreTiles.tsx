@@ -24,6 +24,7 @@ interface ChoreTilesProps {
 
 /** Picture tiles for the young view. A tile keeps its position when its chore is finished. */
 export function ChoreTiles({ groups, onFinish, onRevert }: ChoreTilesProps): ReactElement | null {
+  const { hasLargeText } = useCompactLayout();
   // A finished chore with a successor would duplicate the successor's tile.
   const finishedChores = groups.finished.filter((chore) => !hasSuccessor(chore));
   const chores = [...groups.available, ...finishedChores].sort((first, second) =>
@@ -31,7 +32,7 @@ export function ChoreTiles({ groups, onFinish, onRevert }: ChoreTilesProps): Rea
   );
   if (chores.length === 0) return null;
   return (
-    <Grid columnCount={2}>
+    <Grid columnCount={hasLargeText ? 1 : 2}>
       {chores.map((chore) =>
         chore.status === "open" ? (
           <Card key={chore.id} onPress={() => onFinish(chore.id)} style={styles.tile}>
@@ -79,9 +80,10 @@ function TileContent({ chore }: { chore: Chore }): ReactElement {
 /** Styled as a button, but the whole tile is the touch target. */
 function FinishPrompt(): ReactElement {
   const { tones } = useTheme();
+  const { isNarrow } = useCompactLayout();
   return (
     <View style={[styles.prompt, { backgroundColor: tones.mint.background }]}>
-      <Icon name="checkmark-circle" size={26} color="mint" />
+      <Icon name="checkmark-circle" size={isNarrow ? 18 : 26} color="mint" />
       <AppText variant="smallButton" color="mint" align="center">
         I finished it
       </AppText>

@@ -10,6 +10,7 @@ import { Surface } from "./Surface";
 
 // Below these widths, at a font scale of 1, `actions` and `trailing` wrap onto a line of their own.
 const MIN_CONTENT_WIDTH = 140;
+const MAX_CONTENT_WIDTH_SCALE = 1.7;
 const TEXT_WIDTH_RANGE = { min: 80, max: 150 };
 const WIDTH_PER_TITLE_CHARACTER = 5.5;
 
@@ -51,7 +52,13 @@ export function ListRow({
   const { fontScale } = useWindowSize();
   return (
     <View style={styles.row}>
-      <Surface style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]} onPress={onPress}>
+      <Surface
+        style={[
+          styles.content,
+          { flexBasis: MIN_CONTENT_WIDTH * Math.min(fontScale, MAX_CONTENT_WIDTH_SCALE) },
+        ]}
+        onPress={onPress}
+      >
         {leading}
         <View style={styles.body}>
           <View style={[styles.text, { flexBasis: getMinTextWidth(title) * fontScale }]}>

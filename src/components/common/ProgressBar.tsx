@@ -40,7 +40,7 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, { backgroundColor: isOnGradient ? colors.insetOnGradient : colors.inset }]}
+      style={[styles.track, { backgroundColor: isOnGradient ? colors.raisedOnGradient : colors.inset }]}
     >
       {ratio > 0 && (
         <View style={[styles.fill, { width: `${percent}%` }]}>

@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    alignContent: "center",
     gap: SPACING.md,
     minHeight: CONTROL_HEIGHT,
   },

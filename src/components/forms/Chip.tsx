@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADII.tile,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useCompactLayout } from "../../hooks/useCompactLayout";
-import { getColumnWidth, SPACING } from "../../theme/layout";
+import { useWindowSize } from "../../hooks/useWindowSize";
+import { getColumnWidth, MAX_COLUMN_WIDTH, SPACING } from "../../theme/layout";
 import { Chip, type ChipContent } from "./Chip";
 import { Field, type FieldProps } from "./Field";
 
@@ -15,7 +16,7 @@ interface ChoiceChipsProps<Value> extends FieldProps {
   value: NoInfer<Value> | readonly NoInfer<Value>[] | null;
   /** Receives the pressed value. In a multiple choice the caller toggles it. */
   onSelect(value: NoInfer<Value>): void;
-  /** `scroll` is one line that extends through the screen's gutters. */
+  /** `scroll` is one line that extends through the screen's gutters, or wraps on a tablet. */
   layout?: "grid" | "scroll";
   /** The most chips in one line of the grid. Long labels wrap sooner. */
   columnCount?: number;
@@ -32,13 +33,16 @@ export function ChoiceChips<Value extends string | number | null>({
   const { isNarrow } = useCompactLayout();
   const isMultiple = Array.isArray(value);
   const isGrid = layout === "grid";
+  // A line in a centred column would be cut off in mid-screen.
+  const isScrollable = useWindowSize().width <= MAX_COLUMN_WIDTH && !isGrid;
+  const lineStyle = [styles.line, isScrollable ? styles.scrollingLine : styles.wrappingLine];
   const cellStyle = { minWidth: getColumnWidth(columnCount) };
 
   const group = (
     <View
       role={isMultiple ? "group" : "radiogroup"}
       aria-label={fieldProps.label}
-      style={isGrid ? styles.grid : styles.line}
+      style={isGrid ? styles.grid : lineStyle}
     >
       {options.map((option) => (
         <View key={String(option.value)} style={isGrid && [styles.cell, cellStyle]}>
@@ -57,9 +61,7 @@ export function ChoiceChips<Value extends string | number | null>({
 
   return (
     <Field {...fieldProps}>
-      {isGrid ? (
-        group
-      ) : (
+      {isScrollable ? (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}
@@ -68,6 +70,8 @@ export function ChoiceChips<Value extends string | number | null>({
         >
           {group}
         </ScrollView>
+      ) : (
+        group
       )}
     </Field>
   );
@@ -77,6 +81,8 @@ const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -SPACING.xs },
   cell: { flexGrow: 1, maxWidth: "100%", padding: SPACING.xs },
   scrollView: { flexGrow: 0, marginHorizontal: -SPACING.gutter },
-  line: { flexDirection: "row", gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
+  line: { flexDirection: "row", gap: SPACING.sm },
+  scrollingLine: { paddingHorizontal: SPACING.gutter },
+  wrappingLine: { flexWrap: "wrap" },
   lineChip: { paddingHorizontal: SPACING.md },
 });

@@ -31,7 +31,7 @@ export function FieldError({ message, isCentered }: FieldErrorProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: 6, paddingHorizontal: SPACING.xs },
+  row: { flexDirection: "row", alignItems: "center", gap: 6, paddingHorizontal: SPACING.xs },
   centered: { justifyContent: "center" },
   message: { flexShrink: 1 },
 });

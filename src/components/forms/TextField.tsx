@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { getTextLength } from "../../domain/text";
+import { useCompactLayout } from "../../hooks/useCompactLayout";
 import { MIN_TOUCH_SIZE } from "../../theme/layout";
 import { getMaxFontScale, TYPOGRAPHY } from "../../theme/typography";
 import { useTheme } from "../../theme/useTheme";
@@ -29,9 +30,12 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { colors, tones } = useTheme();
+  const { hasLargeText } = useCompactLayout();
   const [isFocused, setIsFocused] = useState(false);
   const length = getTextLength(value);
   const isTooLong = maxLength !== undefined && length > maxLength;
+  // Large text needs the counter's width until the limit matters.
+  const hasCounter = maxLength !== undefined && (!hasLargeText || isTooLong);
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
       <FieldBox icon={icon} isFocused={isFocused} hasError={Boolean(error) || isTooLong}>
@@ -48,7 +52,7 @@ export function TextField({
           style={[styles.input, { color: colors.text }]}
           {...inputProps}
         />
-        {maxLength !== undefined && (
+        {hasCounter && (
           <AppText variant="caption" color={isTooLong ? "error" : "muted"}>
             {`${length}/${maxLength}`}
           </AppText>

@@ -43,7 +43,7 @@ export function LedgerEntrySheet({ selection }: { selection: EntrySelection }): 
         onPress={() => reverseEntry(entry.id)}
       />
       <AppText variant="caption" color="muted" align="center">
-        {`Adds a correction of ${formatSignedMoney(-entry.amountMinor)}. Both stay in the ledger.`}
+        {`Adds a ${formatSignedMoney(-entry.amountMinor)} correction. Both stay in the ledger.`}
       </AppText>
     </>
   );

@@ -27,7 +27,6 @@ export function DeleteChildSheet({ child, guard, onClose }: DeleteChildSheetProp
       confirmLabel="Delete for good"
       isDestructive
       isLoading={removal.isRunning}
-      error={removal.error?.message}
       onConfirm={() => removal.run(child.id, typedName)}
       onClose={onClose}
     >
@@ -35,6 +34,7 @@ export function DeleteChildSheet({ child, guard, onClose }: DeleteChildSheetProp
         label={`Type “${child.name}” to confirm`}
         autoCorrect={false}
         value={typedName}
+        error={removal.error?.message}
         onChangeText={setTypedName}
       />
     </ConfirmSheet>

@@ -12,15 +12,12 @@ import { Keypad } from "../../components/forms/Keypad";
 import { TextField } from "../../components/forms/TextField";
 import { toCategoryOption } from "../../components/ledger/categoryStyles";
 import { MAX_TEXT_LENGTH } from "../../domain/text";
-import { MANUAL_CATEGORIES } from "../../domain/transaction";
 import { useCompactLayout } from "../../hooks/useCompactLayout";
 import { useFormatter } from "../../hooks/useFormatter";
 import type { ScreenProps } from "../../navigation/routes";
 import { getFieldError } from "../../text/errorMessages";
 import { SPACING } from "../../theme/layout";
 import { useTransactionFormScreen } from "./useTransactionFormScreen";
-
-const CATEGORY_OPTIONS = MANUAL_CATEGORIES.map(toCategoryOption);
 
 export function TransactionFormScreen({ route }: ScreenProps<"TransactionForm">): ReactElement {
   const { childId, kind } = route.params;
@@ -57,7 +54,7 @@ export function TransactionFormScreen({ route }: ScreenProps<"TransactionForm">)
       <ChoiceChips
         label="Category"
         isLabelHidden
-        options={CATEGORY_OPTIONS}
+        options={state.categories.map(toCategoryOption)}
         value={state.category}
         onSelect={state.setCategory}
       />

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useAmountInput, type AmountInputState } from "../../components/forms/useAmountInput";
 import type { Child } from "../../domain/child";
-import type { ManualCategory } from "../../domain/transaction";
+import { MANUAL_CATEGORIES, type ManualCategory } from "../../domain/transaction";
 import { useCurrentError } from "../../hooks/useCurrentError";
 import { useDiscardGuard, type DiscardGuard } from "../../hooks/useDiscardGuard";
 import { useMoneyCommand } from "../../hooks/useMoneyCommand";
@@ -11,10 +11,17 @@ import { getChildOverview } from "../../services/children/childQueries";
 import { recordDeduction, recordDeposit } from "../../services/ledger/ledgerCommands";
 import type { UserError } from "../../text/errorMessages";
 
+const DEFAULT_CATEGORIES: Record<TransactionKind, ManualCategory> = {
+  deposit: "gift",
+  deduction: "spending",
+};
+
 interface TransactionFormScreenState {
   child: Child;
   amount: AmountInputState;
   category: ManualCategory;
+  /** The default comes first, where a short screen shows it. */
+  categories: ManualCategory[];
   note: string;
   guard: DiscardGuard;
   error: UserError | null;
@@ -26,7 +33,7 @@ interface TransactionFormScreenState {
 export function useTransactionFormScreen(childId: string, kind: TransactionKind): TransactionFormScreenState {
   const { child } = useQuery(getChildOverview, childId);
   const amount = useAmountInput(null);
-  const [category, setCategory] = useState<ManualCategory>(kind === "deposit" ? "gift" : "spending");
+  const [category, setCategory] = useState<ManualCategory>(DEFAULT_CATEGORIES[kind]);
   const [note, setNote] = useState("");
   const guard = useDiscardGuard(note !== "");
   const save = useMoneyCommand(kind === "deposit" ? recordDeposit : recordDeduction, {
@@ -37,6 +44,7 @@ export function useTransactionFormScreen(childId: string, kind: TransactionKind)
     child,
     amount,
     category,
+    categories: [...new Set([DEFAULT_CATEGORIES[kind], ...MANUAL_CATEGORIES])],
     note,
     guard,
     error: useCurrentError(save.error, [amount.amountMinor, note]),

@@ -25,7 +25,13 @@ export function RecoveryCodeStep({ recoveryCode, onDone }: RecoveryCodeStepProps
         message="If you ever forget your PIN, this code is the only way back in."
       />
       <GradientCard style={styles.card}>
-        <AppText selectable variant={isNarrow ? "title" : "largeTitle"} color="onGradient" align="center">
+        <AppText
+          selectable
+          variant={isNarrow ? "title" : "largeTitle"}
+          color="onGradient"
+          align="center"
+          style={styles.code}
+        >
           {recoveryCode}
         </AppText>
       </GradientCard>
@@ -40,5 +46,6 @@ export function RecoveryCodeStep({ recoveryCode, onDone }: RecoveryCodeStepProps
 
 const styles = StyleSheet.create({
   content: { justifyContent: "center", gap: SPACING.xl },
+  code: { letterSpacing: 1 },
   card: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xxl },
 });
