@@ -5,10 +5,12 @@ import type { ChildColor } from "../../domain/child";
 import type { BalancePoint } from "../../domain/transaction";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useCompactLayout } from "../../hooks/useCompactLayout";
+import { useContentWidth } from "../../hooks/useContentWidth";
 import { useFormatter } from "../../hooks/useFormatter";
 import type { SavingsProjection } from "../../services/wishes/wishQueries";
 import type { Formatter } from "../../text/createFormatter";
 import { AppText } from "../common/AppText";
+import { CARD_PADDING } from "../common/Card";
 import { Column, Row } from "../common/Flex";
 import { CHART_HEIGHT, computeChartGeometry, findNearestPoint } from "./chartGeometry";
 import { SavingsPlot } from "./SavingsPlot";
@@ -22,8 +24,6 @@ interface SavingsChartProps {
   points: BalancePoint[];
   projection: SavingsProjection | null;
   childColor: ChildColor;
-  /** Zero until it has been measured. */
-  width: number;
 }
 
 function describePoint({ date, balanceMinor }: BalancePoint, formatter: Formatter): string {
@@ -31,10 +31,11 @@ function describePoint({ date, balanceMinor }: BalancePoint, formatter: Formatte
   return `${formatter.formatRelativeDate(date)}: ${formatter.formatMoney(balanceMinor)}${suffix}`;
 }
 
-/** A touch reads out the nearest date and balance. */
-export function SavingsChart({ points, projection, childColor, width }: SavingsChartProps): ReactElement {
+/** Fills the width of a `Card`. A touch reads out the nearest date and balance. */
+export function SavingsChart({ points, projection, childColor }: SavingsChartProps): ReactElement {
   const formatter = useFormatter();
   const { hasLargeText } = useCompactLayout();
+  const width = useContentWidth() - 2 * CARD_PADDING;
   const [touchX, setTouchX] = useState<number | null>(null);
   const geometry = useMemo(
     () => computeChartGeometry(points, projection?.points ?? [], width),
@@ -70,9 +71,7 @@ export function SavingsChart({ points, projection, childColor, width }: SavingsC
       </AppText>
       <GestureDetector gesture={gesture}>
         <View accessible role="img" aria-label={`Savings chart. ${description}`} style={styles.plot}>
-          {width > 0 && (
-            <SavingsPlot {...geometry} width={width} childColor={childColor} selectedPoint={selectedPoint} />
-          )}
+          <SavingsPlot {...geometry} width={width} childColor={childColor} selectedPoint={selectedPoint} />
         </View>
       </GestureDetector>
       <Row gap="sm" aria-hidden>

@@ -1,5 +1,4 @@
-import { useState, type ReactElement } from "react";
-import { View } from "react-native";
+import type { ReactElement } from "react";
 import type { ChildColor } from "../../domain/child";
 import type { HistoryRange } from "../../domain/historyRange";
 import { useCompactLayout } from "../../hooks/useCompactLayout";
@@ -24,18 +23,9 @@ interface SavingsHistoryViewProps {
 export function SavingsHistoryView({ history, childColor }: SavingsHistoryViewProps): ReactElement {
   const { hasLargeText } = useCompactLayout();
   const { points, projection, range, setRange } = history;
-  const [width, setWidth] = useState(0);
   return (
     <>
-      <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        <SavingsChart
-          key={range}
-          points={points}
-          projection={projection}
-          childColor={childColor}
-          width={width}
-        />
-      </View>
+      <SavingsChart key={range} points={points} projection={projection} childColor={childColor} />
       <SegmentedControl
         accessibilityLabel="Chart range"
         options={RANGE_OPTIONS}

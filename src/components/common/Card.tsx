@@ -5,6 +5,8 @@ import { RADII, SPACING } from "../../theme/layout";
 import { useTheme } from "../../theme/useTheme";
 import { Surface, type SurfaceProps } from "./Surface";
 
+export const CARD_PADDING = SPACING.lg;
+
 interface CardProps extends SurfaceProps {
   /** A flat pastel fill instead of the raised card colour. */
   tone?: Tone;
@@ -28,7 +30,7 @@ export function Card({ tone, isList, isActionable, style, ...surfaceProps }: Car
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADII.card },
+  card: { gap: SPACING.md, padding: CARD_PADDING, borderRadius: RADII.card },
   actionable: { gap: SPACING.xs, paddingTop: SPACING.sm },
   list: { gap: 0, paddingVertical: SPACING.sm },
 });

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useContentWidth } from "../../hooks/useContentWidth";
 import type { ToastTone } from "../../hooks/useToast";
-import { useWindowSize } from "../../hooks/useWindowSize";
-import { MAX_COLUMN_WIDTH, RADII, SPACING } from "../../theme/layout";
+import { RADII, SPACING } from "../../theme/layout";
 import { useTheme } from "../../theme/useTheme";
 import { AppText } from "./AppText";
 import type { IconName } from "./Icon";
@@ -23,8 +23,7 @@ const ICON_BY_TONE: Record<ToastTone, IconName> = {
 export function ToastCard({ toast }: { toast: Toast }): ReactElement {
   const { tones, shadows } = useTheme();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowSize();
-  const anchorStyle = { width: Math.min(width, MAX_COLUMN_WIDTH) - 2 * SPACING.gutter, height: insets.top };
+  const anchorStyle = { width: useContentWidth(), height: insets.top };
   // gluestack wraps each toast in React Native's SafeAreaView, which applies insets on iOS only.
   const top = SPACING.xs + (Platform.OS === "ios" ? 0 : insets.top);
   return (

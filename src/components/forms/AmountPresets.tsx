@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { getCoinMinor } from "../../domain/money";
 import { useFormatter } from "../../hooks/useFormatter";
@@ -9,7 +9,11 @@ import { Touchable } from "../common/Touchable";
 
 const PRESET_COIN_COUNTS = [1, 2, 5, 10];
 
-export function AmountPresets({ onSelect }: { onSelect(amountMinor: number): void }): ReactElement {
+export const AmountPresets = memo(function AmountPresets({
+  onSelect,
+}: {
+  onSelect(amountMinor: number): void;
+}): ReactElement {
   const { currency, formatShortMoney } = useFormatter();
   const { tones } = useTheme();
   const amountsMinor = PRESET_COIN_COUNTS.map((count) => count * getCoinMinor(currency.fractionDigits));
@@ -29,7 +33,7 @@ export function AmountPresets({ onSelect }: { onSelect(amountMinor: number): voi
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", justifyContent: "center", gap: SPACING.sm },

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { KeypadKey } from "../../domain/amountInput";
 import { useAdapters } from "../../hooks/useAdapters";
@@ -29,7 +29,7 @@ interface KeypadProps {
   size?: keyof typeof KEY_HEIGHTS;
 }
 
-export function Keypad({
+export const Keypad = memo(function Keypad({
   onKeyPress,
   hasDecimalKey,
   isDisabled,
@@ -78,7 +78,7 @@ export function Keypad({
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { useWindowSize } from "../../hooks/useWindowSize";
-import { getColumnWidth, MAX_COLUMN_WIDTH, RADII, SPACING } from "../../theme/layout";
+import { useContentWidth } from "../../hooks/useContentWidth";
+import { getColumnWidth, RADII, SPACING } from "../../theme/layout";
 import { useTheme } from "../../theme/useTheme";
 import { Icon } from "../common/Icon";
 import { Touchable } from "../common/Touchable";
@@ -31,7 +31,7 @@ export function PictureGrid<Value extends string>({
 }: PictureGridProps<Value>): ReactElement {
   const { colors, tones, gradients } = useTheme();
   const cellStyle = { width: getColumnWidth(columnCount) };
-  const gridWidth = Math.min(useWindowSize().width, MAX_COLUMN_WIDTH) - 2 * SPACING.gutter;
+  const gridWidth = useContentWidth();
   const pictureSize = Math.min(Math.floor(gridWidth / columnCount) - SPACING.sm, MAX_PICTURE_SIZE);
   const ringStyle = {
     borderRadius: shape === "circle" ? RADII.pill : RADII.control,

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import {
   applyAmountKey,
   createAmountInput,
@@ -24,7 +24,14 @@ export function useAmountInput(initialAmountMinor: number | null): AmountInputSt
     input,
     amountMinor: getInputAmountMinor(input, fractionDigits),
     hasDecimalKey: fractionDigits > 0,
-    pressKey: (key) => setInput((previousInput) => applyAmountKey(previousInput, key, fractionDigits)),
-    setAmountMinor: (amountMinor) => setInput(createAmountInput(amountMinor, fractionDigits)),
+    // Stable callbacks spare the keypad and the presets a render on each key.
+    pressKey: useCallback(
+      (key) => setInput((previousInput) => applyAmountKey(previousInput, key, fractionDigits)),
+      [fractionDigits],
+    ),
+    setAmountMinor: useCallback(
+      (amountMinor) => setInput(createAmountInput(amountMinor, fractionDigits)),
+      [fractionDigits],
+    ),
   };
 }
