@@ -9,6 +9,8 @@ import { AppText, type AppTextProps } from "./AppText";
 interface AmountTextProps extends Pick<AppTextProps, "variant" | "color" | "align" | "style"> {
   /** The formatted amount. */
   children: string;
+  /** The available width, where the caller knows it. It is measured otherwise. */
+  maxWidth?: number;
   /** The characters to draw in the placeholder colour. */
   placeholderRange?: readonly [startIndex: number, endIndex: number];
 }
@@ -20,6 +22,7 @@ export function AmountText({
   color,
   align,
   style,
+  maxWidth,
   placeholderRange,
 }: AmountTextProps): ReactElement {
   const { colors } = useTheme();
@@ -27,10 +30,10 @@ export function AmountText({
   const fontScale = Math.min(dimensions.fontScale, getMaxFontScale(variant));
   // Android rounds a font size up to whole pixels.
   const roundingMargin = Platform.OS === "android" ? 1 / dimensions.scale : 0;
-  const [availableWidth, setAvailableWidth] = useState(Infinity);
+  const [measuredWidth, setMeasuredWidth] = useState(Infinity);
   const fullFontSize = TYPOGRAPHY[variant].fontSize * fontScale;
   const fullWidth = estimateAmountWidth(text, fullFontSize + roundingMargin);
-  const widthRatio = Math.min(availableWidth / fullWidth, 1);
+  const widthRatio = Math.min((maxWidth ?? measuredWidth) / fullWidth, 1);
   const fittedStyle = {
     width: fullWidth,
     fontSize: Math.max((fullFontSize + roundingMargin) * widthRatio - roundingMargin, 1),
@@ -39,7 +42,7 @@ export function AmountText({
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A hidden screen reports a width of 0.
-    if (layout.width > 0) setAvailableWidth(Math.ceil(layout.width) < fullWidth ? layout.width : Infinity);
+    if (layout.width > 0) setMeasuredWidth(Math.ceil(layout.width) < fullWidth ? layout.width : Infinity);
   }
 
   return (
@@ -49,7 +52,7 @@ export function AmountText({
       align={align}
       numberOfLines={1}
       allowFontScaling={false}
-      onLayout={handleLayout}
+      onLayout={maxWidth === undefined ? handleLayout : undefined}
       style={[styles.amount, align === "center" && styles.centered, fittedStyle, style]}
     >
       {placeholderRange ? (

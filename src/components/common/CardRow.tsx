@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { RADII, SPACING } from "../../theme/layout";
 import { useTheme } from "../../theme/useTheme";
+import { CARD_PADDING } from "./Card";
 
 interface CardRowProps {
   children: ReactNode;
@@ -22,7 +23,7 @@ export function CardRow({ children, isFirst, isLast }: CardRowProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACING.lg },
+  row: { paddingHorizontal: CARD_PADDING },
   first: { paddingTop: SPACING.sm, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
   last: {
     paddingBottom: SPACING.sm,

@@ -2,9 +2,12 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { isReversible, type LedgerEntry } from "../../domain/transaction";
 import { useCompactLayout } from "../../hooks/useCompactLayout";
+import { useContentWidth } from "../../hooks/useContentWidth";
 import { useFormatter } from "../../hooks/useFormatter";
 import { CATEGORY_LABELS, getTransactionTitle } from "../../text/transactionLabels";
+import { SPACING } from "../../theme/layout";
 import { AmountText } from "../common/AmountText";
+import { CARD_PADDING } from "../common/Card";
 import { ListRow } from "../common/ListRow";
 import { EntryIcon } from "./EntryIcon";
 
@@ -15,7 +18,8 @@ interface LedgerRowProps {
 
 export const LedgerRow = memo(function LedgerRow({ entry, onSelect }: LedgerRowProps): ReactElement {
   const { formatMoney, formatSignedMoney, formatRelativeDate } = useFormatter();
-  const { isNarrow } = useCompactLayout();
+  const iconSize = useCompactLayout().isNarrow ? 32 : 44;
+  const amountWidth = useContentWidth() - 2 * CARD_PADDING - iconSize - SPACING.md;
   const title = getTransactionTitle(entry);
   const date = formatRelativeDate(entry.date);
   const kindLabel = entry.isReversed ? "Undone" : CATEGORY_LABELS[entry.category];
@@ -25,17 +29,18 @@ export const LedgerRow = memo(function LedgerRow({ entry, onSelect }: LedgerRowP
       title={title}
       titleColor={isReversible(entry) ? "text" : "muted"}
       subtitle={kindLabel === title ? date : `${kindLabel} · ${date}`}
-      leading={<EntryIcon entry={entry} size={isNarrow ? 32 : 44} />}
+      leading={<EntryIcon entry={entry} size={iconSize} />}
       trailing={
         <>
           <AmountText
             align="right"
+            maxWidth={amountWidth}
             color={isReversible(entry) ? effectiveColor : "muted"}
             style={entry.isReversed && styles.reversed}
           >
             {formatSignedMoney(entry.amountMinor)}
           </AmountText>
-          <AmountText variant="caption" color="muted" align="right">
+          <AmountText variant="caption" color="muted" align="right" maxWidth={amountWidth}>
             {formatMoney(entry.balanceAfterMinor)}
           </AmountText>
         </>
