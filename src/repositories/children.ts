@@ -23,10 +23,11 @@ export function deleteChild(database: Database, childId: string): void {
   deleteRow(database, "children", childId);
 }
 
+/** The sum of the ledger. The write before this has summed the transactions of each month that it changed. */
 export function recomputeBalance(database: Database, childId: string): void {
   database.runSync(
     `UPDATE children
-     SET balanceMinor = (SELECT COALESCE(SUM(amountMinor), 0) FROM transactions WHERE childId = $childId)
+     SET balanceMinor = (SELECT COALESCE(SUM(amountMinor), 0) FROM monthlyTotals WHERE childId = $childId)
      WHERE id = $childId`,
     { $childId: childId },
   );

@@ -52,6 +52,13 @@ export function updateChore(database: Database, choreId: string, changes: Partia
   updateRow(database, "chores", choreId, changes);
 }
 
+export function markChoresApproved(database: Database, choreIds: string[], decidedAt: number): void {
+  database.runSync(
+    "UPDATE chores SET status = 'approved', decidedAt = ? WHERE id IN (SELECT value FROM json_each(?))",
+    [decidedAt, JSON.stringify(choreIds)],
+  );
+}
+
 export function deleteChore(database: Database, choreId: string): void {
   deleteRow(database, "chores", choreId);
 }

@@ -29,20 +29,25 @@ export function buildOpenChore(
   };
 }
 
-/** Does nothing for a chore that does not repeat or has had a successor. */
-export function createSuccessor(context: ServiceContext, chore: Chore): void {
-  const successorDate = getNextOccurrenceDate(chore);
-  if (successorDate === null || hasSuccessor(chore)) return;
-  insertChores(context.database, [buildOpenChore(context, chore.childId, chore, successorDate)]);
-  updateChore(context.database, chore.id, { successorDate });
+/** Skips a chore that does not repeat or has had a successor. */
+export function createSuccessors(context: ServiceContext, chores: Chore[]): void {
+  const successors: Chore[] = [];
+  for (const chore of chores) {
+    const successorDate = getNextOccurrenceDate(chore);
+    if (successorDate === null || hasSuccessor(chore)) continue;
+    successors.push(buildOpenChore(context, chore.childId, chore, successorDate));
+    updateChore(context.database, chore.id, { successorDate });
+  }
+  insertChores(context.database, successors);
 }
 
 /** Creates the successor of each finished, undecided chore whose next occurrence is due. */
 export function createDueSuccessors(context: ServiceContext): void {
-  for (const chore of listUndecidedChores(context.database, "finished", null)) {
+  const dueChores = listUndecidedChores(context.database, "finished", null).filter((chore) => {
     const successorDate = getNextOccurrenceDate(chore);
-    if (successorDate !== null && successorDate <= getToday(context)) createSuccessor(context, chore);
-  }
+    return successorDate !== null && successorDate <= getToday(context);
+  });
+  createSuccessors(context, dueChores);
 }
 
 /** Makes the open chores that were scheduled under an incorrect clock available today. */

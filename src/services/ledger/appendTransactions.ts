@@ -42,8 +42,8 @@ function appendToLedger(
 }
 
 /**
- * The only function that appends to a ledger. It sums each child's ledger once, however many of `transactions`
- * are theirs. The caller authorizes and holds a database transaction.
+ * The only function that appends to a ledger. It updates each child's balance and badges once, however many
+ * of `transactions` are theirs. The caller authorizes and holds a database transaction.
  */
 export function appendTransactions(context: ServiceContext, transactions: NewTransaction[]): BalanceChange[] {
   const childIds = new Set(transactions.map((transaction) => transaction.childId));
