@@ -8,7 +8,10 @@ import { serializeAnimation } from "../../scripts/assets/lottie/serializeAnimati
 /** The elements of every array stored under one of `keys`, at any depth. */
 function collectElements(value: unknown, keys: string[]): Record<string, unknown>[] {
   if (typeof value !== "object" || value === null) return [];
-  return Object.entries(value).flatMap(([key, child]) => [...(keys.includes(key) ? child : []), ...collectElements(child, keys)]);
+  return Object.entries(value).flatMap(([key, child]) => [
+    ...(keys.includes(key) ? child : []),
+    ...collectElements(child, keys),
+  ]);
 }
 
 describe.each([
