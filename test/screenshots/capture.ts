@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import { pauseClock } from "../e2e/support/actions";
 import { expect, test } from "../e2e/support/fixtures";
 import { listAccessibilityViolations } from "../e2e/support/listAccessibilityViolations";
+import { waitUntilStable } from "../e2e/support/waitUntilStable";
 
 const RENDER_DELAY_MS = 150;
 
@@ -34,8 +35,7 @@ export async function capturePaused(
 
 /** Also checks both colour schemes with axe-core, which needs running timers. */
 export async function captureState(page: Page, name: string) {
-  // A screen mounts in several deferred renders.
-  await page.waitForTimeout(2 * RENDER_DELAY_MS);
+  await waitUntilStable(page);
   await saveScreenshots(page, name, async () => {
     expect.soft(await listAccessibilityViolations(page), `accessibility of ${name}`).toEqual([]);
   });
