@@ -58,14 +58,20 @@ function listAllowanceTexts(
 }
 
 /** A finished repeating chore returns on its next date, whether or not a parent has decided by then. */
-function isChoreDue(chore: Chore, date: LocalDate): boolean {
-  const firstDate = chore.status === "open" ? chore.availableDate : getNextOccurrenceDate(chore);
-  return !hasSuccessor(chore) && firstDate !== null && firstDate <= date;
+function findChoreDueDate(chore: Chore): LocalDate | null {
+  if (hasSuccessor(chore)) return null;
+  return chore.status === "open" ? chore.availableDate : getNextOccurrenceDate(chore);
 }
 
 function listChoreTexts({ children, undecidedChores }: ReminderSources, firstDate: LocalDate): DatedText[] {
+  const chores = undecidedChores.map((chore) => ({
+    childId: chore.childId,
+    dueDate: findChoreDueDate(chore),
+  }));
   return listDailyDates(firstDate).flatMap((date) => {
-    const childIds = undecidedChores.filter((chore) => isChoreDue(chore, date)).map((chore) => chore.childId);
+    const childIds = chores
+      .filter(({ dueDate }) => dueDate !== null && dueDate <= date)
+      .map((chore) => chore.childId);
     return childIds.length > 0
       ? [{ date, text: `Chores are waiting for ${joinNames(children, childIds)}.` }]
       : [];

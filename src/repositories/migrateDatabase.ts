@@ -3,7 +3,7 @@ import { ServiceError } from "../domain/ServiceError";
 import { MIGRATIONS } from "./migrations";
 import { getScalar } from "./sql";
 
-/** With the default of 2,000, summing one ten-year ledger evicts most other pages. */
+/** With the default of 2,000, charting one ten-year ledger evicts most other pages. */
 const MAX_CACHE_KIB = 32_768;
 
 export function migrateDatabase(database: Database): void {

@@ -1,7 +1,7 @@
 import type { Database } from "../adapters/Database";
 import { toLocalMonth, type LocalDate } from "../domain/localDate";
 
-/** Rebuilds the child's totals from the month of `firstDate` on. Every write to `transactions` ends with this. */
+/** Rebuilds totals from the month of `firstDate` on. Call it after inserting or deleting transactions. */
 export function refreshMonthlyTotals(database: Database, childId: string, firstDate: LocalDate): void {
   const parameters = [childId, toLocalMonth(firstDate)];
   database.runSync("DELETE FROM monthlyTotals WHERE childId = ? AND month >= ?", parameters);

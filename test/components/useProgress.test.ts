@@ -1,7 +1,7 @@
 import { act, renderHook } from "@testing-library/react-native";
 import { useProgress } from "../../src/hooks/useProgress";
 
-function waitFor(durationMs: number) {
+function waitForTimeout(durationMs: number) {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
 }
 
@@ -16,9 +16,9 @@ it.each([
 
     await act(async () => {
       void result.current.trackProgress(async (onProgress) => {
-        await waitFor(1000);
+        await waitForTimeout(1000);
         await onProgress(0.4);
-        await waitFor(1000);
+        await waitForTimeout(1000);
       });
       await jest.advanceTimersByTimeAsync(elapsedMs);
     });

@@ -10,9 +10,11 @@ import { Surface } from "./Surface";
 
 // Below these widths, at a font scale of 1, `actions` and `trailing` wrap onto a line of their own.
 const MIN_CONTENT_WIDTH = 140;
-const MAX_CONTENT_WIDTH_SCALE = 1.7;
 const TEXT_WIDTH_RANGE = { min: 80, max: 150 };
 const WIDTH_PER_TITLE_CHARACTER = 5.5;
+
+/** Leaves room for one icon button or switch beside the content at a font scale of 2. */
+const MAX_CONTENT_WIDTH_SCALE = 1.7;
 
 /** A longer title claims more width, so that it does not become a narrow column. */
 function getMinTextWidth(title: string): number {

@@ -17,14 +17,14 @@ import { useQuery } from "../../hooks/useQuery";
 import { useSavingsHistory } from "../../hooks/useSavingsHistory";
 import { BackHeader } from "../../navigation/BackHeader";
 import type { ScreenProps } from "../../navigation/routes";
-import { getChildOverview } from "../../services/children/childQueries";
+import { getAuthorizedChild } from "../../services/children/childQueries";
 import { PARENT_AGE_VIEW } from "../../text/ageViewLabels";
 import { useChildDetailScreen } from "./useChildDetailScreen";
 
 export function ChildDetailScreen({ route }: ScreenProps<"ChildDetail">): ReactElement {
   const { childId } = route.params;
   const { navigate } = useAppNavigation();
-  const { child } = useQuery(getChildOverview, childId);
+  const child = useQuery(getAuthorizedChild, childId);
   const editButton = (
     <IconButton
       icon="create-outline"

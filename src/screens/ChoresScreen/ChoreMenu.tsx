@@ -16,6 +16,11 @@ export function ChoreMenu({ chore, onDecline, onRemove, onClose }: ChoreMenuProp
   const { navigate } = useAppNavigation();
   const reopening = useCommand(reopenChore);
   const duplication = useCommand(createChores);
+
+  function createOneOffCopy(): void {
+    duplication.run([chore.childId], { ...chore, repeat: "none" });
+  }
+
   const actions: MenuAction[] = [];
   if (chore.status === "open") {
     actions.push({
@@ -34,14 +39,14 @@ export function ChoreMenu({ chore, onDecline, onRemove, onClose }: ChoreMenuProp
       label: "Let them try again",
       description: "Adds it to their chores now, just once",
       icon: "refresh",
-      onPress: () => duplication.run([chore.childId], { ...chore, repeat: "none" }),
+      onPress: createOneOffCopy,
     });
   }
   if (chore.status === "approved" && chore.repeat === "none") {
     actions.push({
       label: "Set it again",
       icon: "refresh",
-      onPress: () => duplication.run([chore.childId], chore),
+      onPress: createOneOffCopy,
     });
   }
   actions.push({ label: "Remove", icon: "trash", isDestructive: true, onPress: onRemove });

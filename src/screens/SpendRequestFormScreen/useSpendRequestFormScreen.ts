@@ -5,7 +5,7 @@ import { useCommand } from "../../hooks/useCommand";
 import { useCurrentError } from "../../hooks/useCurrentError";
 import { useForm, type Form } from "../../hooks/useForm";
 import { useQuery } from "../../hooks/useQuery";
-import { getChildOverview } from "../../services/children/childQueries";
+import { getAuthorizedChild } from "../../services/children/childQueries";
 import { createSpendRequest } from "../../services/requests/requestCommands";
 import { findSpendTradeOff, getActiveWishes, type SpendTradeOff } from "../../services/wishes/wishQueries";
 import type { UserError } from "../../text/errorMessages";
@@ -53,7 +53,7 @@ export function useSpendRequestFormScreen(childId: string): SpendRequestFormScre
 
   return {
     form,
-    child: useQuery(getChildOverview, childId).child,
+    child: useQuery(getAuthorizedChild, childId),
     wishItems,
     tradeOff: useQuery(findSpendTradeOff, childId, amountMinor, wishItemId),
     error: useCurrentError(request.error, form.values),

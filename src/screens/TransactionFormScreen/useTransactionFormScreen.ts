@@ -7,7 +7,7 @@ import { useDiscardGuard, type DiscardGuard } from "../../hooks/useDiscardGuard"
 import { useMoneyCommand } from "../../hooks/useMoneyCommand";
 import { useQuery } from "../../hooks/useQuery";
 import type { TransactionKind } from "../../navigation/routes";
-import { getChildOverview } from "../../services/children/childQueries";
+import { getAuthorizedChild } from "../../services/children/childQueries";
 import { recordDeduction, recordDeposit } from "../../services/ledger/ledgerCommands";
 import type { UserError } from "../../text/errorMessages";
 
@@ -31,7 +31,7 @@ interface TransactionFormScreenState {
 }
 
 export function useTransactionFormScreen(childId: string, kind: TransactionKind): TransactionFormScreenState {
-  const { child } = useQuery(getChildOverview, childId);
+  const child = useQuery(getAuthorizedChild, childId);
   const amount = useAmountInput(null);
   const [category, setCategory] = useState<ManualCategory>(DEFAULT_CATEGORIES[kind]);
   const [note, setNote] = useState("");

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useIsParent } from "../../hooks/useIsParent";
 import { useQuery } from "../../hooks/useQuery";
 import { BackHeader } from "../../navigation/BackHeader";
-import { getChildOverview } from "../../services/children/childQueries";
+import { getAuthorizedChild } from "../../services/children/childQueries";
 
 interface ChildScopedHeaderProps {
   childId: string;
@@ -12,7 +12,7 @@ interface ChildScopedHeaderProps {
 
 /** In a parent session, prefixes `title` with the child's name. */
 export function ChildScopedHeader({ childId, title, trailing }: ChildScopedHeaderProps): ReactElement {
-  const { child } = useQuery(getChildOverview, childId);
+  const child = useQuery(getAuthorizedChild, childId);
   return (
     <BackHeader
       title={useIsParent() ? `${child.name}'s ${title.toLowerCase()}` : title}
